@@ -1,0 +1,5 @@
+export { createWorkoutArbitrary, WORKOUT_KINDS } from './arbitraries.js';
+export { createLiveScene, drawLiveScreen } from './liveScreen.js';
+export { getExpectedPage, getExpectedWorkout, getMemoryPage, listPageStarts } from './memoryPage.js';
+export { createMemoryScene, drawMemoryScreen } from './memoryScreen.js';
+export { buildWorkout, SAMPLE_WORKOUT } from './workouts.js';
