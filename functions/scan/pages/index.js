@@ -1,0 +1,2 @@
+export { isSameWorkout } from './isSameWorkout.js';
+export { joinPages } from './joinPages.js';
