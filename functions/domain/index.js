@@ -1,0 +1,74 @@
+export { computeBests } from './bests.js';
+export {
+  addDays,
+  addWeeks,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  getWeekStart,
+  listWeekDates,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from './calendar.js';
+export { LOW_CONFIDENCE_THRESHOLD } from './confidence.js';
+export {
+  DISTANCE_UNITS,
+  formatDistance,
+  formatDistanceParts,
+  formatNumber,
+  METRES_PER_KILOMETRE,
+  parseDistance,
+} from './distance.js';
+export {
+  formatDuration,
+  formatShortDuration,
+  parseDuration,
+  roundToTenth,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+  toTenths,
+} from './duration.js';
+export { computeLoad, computePlannedLoad, EFFORT_BANDS, getEffortBand } from './effort.js';
+export { fieldSchemas } from './fieldSchemas.js';
+export { isInRange, LIMITS, RANGES } from './limits.js';
+export {
+  DISTANCE_PIECE_KEYS,
+  formatPieceKey,
+  listPieces,
+  listStandardKeys,
+  parsePieceKey,
+  STANDARD_PIECE_KEYS,
+  TIME_PIECE_KEYS,
+  toPieceKey,
+} from './pieces.js';
+export { parseRecord } from './recordSchemas.js';
+export {
+  createTombstone,
+  IMPORT_TIMESTAMP,
+  isTombstone,
+  LOG_TONIGHT_ID,
+  PROFILE_ID,
+  RECORD_TYPES,
+} from './records.js';
+export {
+  compareSessions,
+  getIntervalWork,
+  getTotalRestSec,
+  getVolumeM,
+  isRowingType,
+  SESSION_TYPES,
+  sumIntervalWork,
+} from './sessions.js';
+export {
+  completeWork,
+  computeDistanceM,
+  computeDurationSec,
+  computeSplitSec,
+  convertSplitToWatts,
+  convertWattsToSplit,
+  hasSplitMismatch,
+  SPLIT_DISTANCE_M,
+} from './split.js';
