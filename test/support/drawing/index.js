@@ -1,5 +1,7 @@
+export { APP_SCREENS, createSplitsTable, NON_RESULT_SCREENS } from './appScreens.js';
 export { createWorkoutArbitrary, WORKOUT_KINDS } from './arbitraries.js';
 export { createLiveScene, drawLiveScreen } from './liveScreen.js';
 export { getExpectedPage, getExpectedWorkout, getMemoryPage, listPageStarts } from './memoryPage.js';
 export { createMemoryScene, drawMemoryScreen } from './memoryScreen.js';
+export { createScreenshotScene, drawScreenshot } from './screenshot.js';
 export { buildWorkout, SAMPLE_WORKOUT } from './workouts.js';
