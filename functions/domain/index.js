@@ -32,6 +32,14 @@ export {
   toTenths,
 } from './duration.js';
 export { computeLoad, computePlannedLoad, EFFORT_BANDS, getEffortBand } from './effort.js';
+export {
+  countCachedScansLeft,
+  countScansLeft,
+  FREE_SCANS_PER_WEEK,
+  getTier,
+  isQuotaWeekOpen,
+  TRIAL_DAYS,
+} from './entitlement.js';
 export { fieldSchemas } from './fieldSchemas.js';
 export { isInRange, LIMITS, RANGES } from './limits.js';
 export {
