@@ -52,6 +52,7 @@ export {
   TIME_PIECE_KEYS,
   toPieceKey,
 } from './pieces.js';
+export { ERROR_REASONS, PUSH_OUTCOMES } from './protocol.js';
 export { parseRecord } from './recordSchemas.js';
 export {
   createTombstone,

@@ -1,0 +1,3 @@
+export { createAccount } from './createAccount.js';
+export { deleteAccount } from './deleteAccount.js';
+export { defineSweepDeletions } from './sweepDeletions.js';

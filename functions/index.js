@@ -1,0 +1,12 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createFunctions } from './createFunctions.js';
+
+const app = initializeApp();
+
+export const { createAccount, deleteAccount, sweepDeletions, syncRecords } = createFunctions({
+  auth: getAuth(app),
+  firestore: getFirestore(app),
+  clock: { now: () => Date.now() },
+});

@@ -1,0 +1,2 @@
+export { writeRecords } from './pushRecords.js';
+export { syncRecords } from './syncRecords.js';
