@@ -71,6 +71,7 @@ export {
   SESSION_TYPES,
   sumIntervalWork,
 } from './sessions.js';
+export { SIGN_IN_RETURN_URL } from './signIn.js';
 export {
   completeWork,
   computeDistanceM,
