@@ -16,8 +16,11 @@ const services = {
   auth: getAuth(app),
   firestore,
   clock: createDevClock(firestore),
+  // Test logins need no provider, and a declared secret would make the emulator query Secret Manager.
+  identityProviders: { secrets: [], createClients: () => ({}) },
 };
 
-export const { createAccount, deleteAccount, sweepDeletions, syncRecords } = createFunctions(services);
+export const { createAccount, deleteAccount, exchangeSignInCode, signInRelay, sweepDeletions, syncRecords } =
+  createFunctions(services);
 
 export const setDevClock = defineCallable(services, setDevClockDefinition);

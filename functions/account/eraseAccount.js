@@ -1,8 +1,11 @@
 import { getAccountRefs } from '../shared/index.js';
+import { revokeAppleToken } from '../signIn/index.js';
 
 /** Removes the Auth user and all data of an account that has a deletion marker. Idempotent. */
-export async function eraseAccount({ auth, firestore, clock }, uid) {
+export async function eraseAccount(services, uid) {
+  const { auth, firestore, clock } = services;
   const refs = getAccountRefs(firestore, uid);
+  await revokeAppleToken(services, uid);
   await deleteAuthUser(auth, uid);
   await firestore.recursiveDelete(refs.user);
   await refs.deletionMarker.update({ completedAt: await clock.now() });

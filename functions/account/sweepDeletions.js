@@ -11,7 +11,7 @@ const OPTIONS = { schedule: 'every 60 minutes', memory: '512MiB', concurrency: 1
 
 /** The scheduled function that finishes failed deletions and removes expired markers. */
 export function defineSweepDeletions(services) {
-  return onSchedule(OPTIONS, async () => {
+  return onSchedule({ ...OPTIONS, secrets: services.identityProviders.secrets }, async () => {
     await finishDeletions(services);
     await removeExpiredMarkers(services);
   });
