@@ -1,4 +1,4 @@
-import { parseRecord } from '@bowball/domain';
+import { LOG_TONIGHT_ID, parseRecord } from '@bowball/domain';
 
 let nextRecordNumber = 1;
 
@@ -36,6 +36,11 @@ export function buildGoal(fields) {
 export function buildReminder(fields) {
   const defaults = { kind: 'custom', time: '06:30', weekdays: [1, 3], message: 'Erg', enabled: true };
   return buildRecord('reminder', { ...defaults, ...fields });
+}
+
+export function buildLogTonight(fields) {
+  const defaults = { time: '21:00', weekdays: [1, 2, 3, 4, 5, 6, 7], message: '' };
+  return buildReminder({ id: LOG_TONIGHT_ID, kind: 'logTonight', ...defaults, ...fields });
 }
 
 export function repeatInterval(count, interval) {
