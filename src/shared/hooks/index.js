@@ -1,0 +1,5 @@
+export { useAsyncAction } from './useAsyncAction.js';
+export { useNow, useToday } from './useClock.js';
+export { ConfirmContext, useConfirm } from './useConfirm.js';
+export { useEditForm } from './useEditForm.js';
+export { useLayoutWidth } from './useLayoutWidth.js';

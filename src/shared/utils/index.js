@@ -1,0 +1,7 @@
+export { formatDate, formatDay, formatWeek, formatWeekRange } from './dateFormat.js';
+export { formatCount, joinDetails, toOptions } from './textFormat.js';
+export {
+  createDistanceTextSchema,
+  createDurationTextSchema,
+  createIntegerTextSchema,
+} from './textSchemas.js';
