@@ -1,0 +1,6 @@
+export default {
+  name: 'Bowball',
+  slug: 'bowball',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+};
