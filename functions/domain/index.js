@@ -41,7 +41,9 @@ export {
   TRIAL_DAYS,
 } from './entitlement.js';
 export { fieldSchemas } from './fieldSchemas.js';
+export { computeGoalProgress } from './goals.js';
 export { isInRange, LIMITS, RANGES } from './limits.js';
+export { parseOutline } from './outline.js';
 export {
   DISTANCE_PIECE_KEYS,
   formatPieceKey,
@@ -52,6 +54,8 @@ export {
   TIME_PIECE_KEYS,
   toPieceKey,
 } from './pieces.js';
+export { buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from './plan.js';
+export { createDraftFromPlan, getPlannedPieceKey, parsePlannedOutline } from './plannedWork.js';
 export { ERROR_REASONS, PUSH_OUTCOMES } from './protocol.js';
 export { parseRecord } from './recordSchemas.js';
 export {
@@ -82,3 +86,5 @@ export {
   hasSplitMismatch,
   SPLIT_DISTANCE_M,
 } from './split.js';
+export { computeTarget, computeTrainingRange, findTargetReference, RACE_DISTANCE_M } from './targets.js';
+export { computeWeeklyVolume, filterSessionsByWeek, sumVolume } from './volume.js';
