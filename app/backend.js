@@ -1,0 +1,24 @@
+import { OAuthProvider, onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
+import { httpsCallable } from 'firebase/functions';
+
+const PROVIDER_IDS = { apple: 'apple.com', google: 'google.com' };
+
+function toUser({ uid, email, displayName }) {
+  return { uid, email, displayName };
+}
+
+/** The `Backend` service, on the Firebase SDK's `auth` and `functions` instances. */
+export function createBackend({ auth, functions }) {
+  return {
+    async signIn(provider, { idToken, rawNonce }) {
+      const credential = new OAuthProvider(PROVIDER_IDS[provider]).credential({ idToken, rawNonce });
+      await signInWithCredential(auth, credential);
+    },
+    signOut: () => signOut(auth),
+    subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && toUser(user))),
+    async callFunction(name, data, { timeoutMs } = {}) {
+      const result = await httpsCallable(functions, name, { timeout: timeoutMs })(data);
+      return result.data;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+export {
+  callServer,
+  createAccount,
+  deleteAccount,
+  requestSync,
+  signIn,
+  signOut,
+  startApp,
+  syncNow,
+} from './accountThunks.js';
+export { createStore } from './createStore.js';
+export {
+  deleteRecord,
+  deleteRecords,
+  importRecords,
+  saveLocalValue,
+  saveRecord,
+  saveRecords,
+} from './recordThunks.js';
+export {
+  selectAccount,
+  selectAppStatus,
+  selectBests,
+  selectDistanceUnit,
+  selectGoals,
+  selectLocalValue,
+  selectPlannedSessions,
+  selectProfile,
+  selectRecordById,
+  selectReminders,
+  selectSessions,
+  selectSignOutReason,
+  selectSyncStatus,
+  selectUser,
+} from './selectors.js';

@@ -1,0 +1,59 @@
+import { getAccountKeys } from './keys.js';
+import { listKeys, readAccount } from './readAccount.js';
+
+/**
+ * Opens the stored data of `uid`. Returns its `contents` at this moment and the `storage` methods
+ * that change it. The caller must not run two of those methods concurrently.
+ */
+export async function openAccountStorage({ keyValueStore, createId }, uid) {
+  const keys = getAccountKeys(uid);
+  const { contents, damagedTexts, quarantinedCount } = await readAccount(keyValueStore, keys);
+  const damagedCount = quarantinedCount + damagedTexts.size;
+
+  async function quarantineDamagedValues() {
+    for (const [key, text] of damagedTexts) {
+      await keyValueStore.setItem(keys.quarantinePrefix + createId(), JSON.stringify({ key, text }));
+      // Without a cursor, the next sync downloads the server's version of the damaged record.
+      if (!damagedTexts.has(keys.syncState)) await keyValueStore.removeItem(keys.syncState);
+      await keyValueStore.removeItem(key);
+      damagedTexts.delete(key);
+    }
+  }
+
+  async function writeValues(pairs) {
+    if (pairs.length === 0) return;
+    if (pairs.some(([key]) => damagedTexts.has(key))) await quarantineDamagedValues();
+    await keyValueStore.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+  }
+
+  async function removeKeys(keysToRemove) {
+    // The native module rejects an empty list.
+    if (keysToRemove.length > 0) await keyValueStore.multiRemove(keysToRemove);
+  }
+
+  async function removeSyncedData(unsyncedIds) {
+    const keptKeys = new Set([...damagedTexts.keys(), ...unsyncedIds.map((id) => keys.recordPrefix + id)]);
+    const isRemovable = (key) => !keptKeys.has(key);
+    const recordKeys = await listKeys(keyValueStore, keys.recordPrefix);
+    // The cursor goes first: it must never cover a record that is no longer stored.
+    await removeKeys([keys.syncState, keys.serverState].filter(isRemovable));
+    await removeKeys(recordKeys.filter(isRemovable));
+  }
+
+  if (damagedTexts.size > 0) {
+    contents.syncState = undefined;
+    // On a full disk the values stay in place, and `writeValues` retries before replacing one.
+    await quarantineDamagedValues().catch(() => {});
+  }
+
+  const storage = {
+    writeEntries: (entries) =>
+      writeValues(entries.map((entry) => [keys.recordPrefix + entry.record.id, entry])),
+    writeSyncState: (syncState) => writeValues([[keys.syncState, syncState]]),
+    writeServerState: (serverState) => writeValues([[keys.serverState, serverState]]),
+    writeLocalValue: (name, value) => writeValues([[keys.localValuePrefix + name, value]]),
+    removeSyncedData,
+    removeAllData: async () => removeKeys(await listKeys(keyValueStore, keys.accountPrefix)),
+  };
+  return { contents: { ...contents, damagedCount }, storage };
+}

@@ -1,0 +1,4 @@
+export { openAccountStorage } from './accountStorage.js';
+export { readCurrentUser, removeCurrentUser, writeCurrentUser } from './currentUser.js';
+export { getAccountKeys } from './keys.js';
+export { migrateStorage } from './migrations.js';

@@ -1,0 +1,53 @@
+import { isValidEntry, isValidServerState, isValidSyncState, parseStoredValue } from './storedValues.js';
+
+/** Reads every value of one account. `damagedTexts` maps the key of each invalid value to its text. */
+export async function readAccount(keyValueStore, keys) {
+  const accountKeys = await listKeys(keyValueStore, keys.accountPrefix);
+  const activeKeys = accountKeys.filter((key) => !key.startsWith(keys.quarantinePrefix));
+  const contents = { entries: [], localValues: {}, syncState: undefined, serverState: undefined };
+  const damagedTexts = new Map();
+
+  for (const [key, text] of await readTexts(keyValueStore, activeKeys)) {
+    if (!addValue(contents, keys, key, text)) damagedTexts.set(key, text);
+  }
+  return { contents, damagedTexts, quarantinedCount: accountKeys.length - activeKeys.length };
+}
+
+export async function listKeys(keyValueStore, prefix) {
+  return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Parses `text` into the part of `contents` that `key` names. Returns false if it is invalid. */
+function addValue(contents, keys, key, text) {
+  if (key.startsWith(keys.recordPrefix)) {
+    const entry = parseStoredValue(text, (value) => isValidEntry(value, key.slice(keys.recordPrefix.length)));
+    if (entry) contents.entries.push(entry);
+    return entry !== undefined;
+  }
+  if (key.startsWith(keys.localValuePrefix)) {
+    const value = parseStoredValue(text);
+    if (value !== undefined) contents.localValues[key.slice(keys.localValuePrefix.length)] = value;
+    return value !== undefined;
+  }
+  if (key === keys.syncState) {
+    contents.syncState = parseStoredValue(text, isValidSyncState);
+    return contents.syncState !== undefined;
+  }
+  if (key === keys.serverState) {
+    contents.serverState = parseStoredValue(text, isValidServerState);
+    return contents.serverState !== undefined;
+  }
+  return false;
+}
+
+// `multiGet` rejects as a whole when one value cannot be read, such as a corrupt file on iOS.
+async function readTexts(keyValueStore, keys) {
+  try {
+    return await keyValueStore.multiGet(keys);
+  } catch (error) {
+    const results = await Promise.allSettled(keys.map((key) => keyValueStore.getItem(key)));
+    // If no key can be read, the storage is unavailable and the values may be intact.
+    if (results.every(({ status }) => status === 'rejected')) throw error;
+    return results.map(({ value = '' }, index) => [keys[index], value]);
+  }
+}

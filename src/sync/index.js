@@ -1,0 +1,1 @@
+export { createAccountManager } from './accountManager.js';
