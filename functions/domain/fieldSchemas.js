@@ -26,6 +26,8 @@ export const fieldSchemas = {
   instant: z.int().nonnegative(),
   localDate: z.iso.date('Choose a date'),
   localTime: z.iso.time({ precision: -1, error: 'Choose a time' }),
+  // ISO weekdays: Monday is 1 and Sunday is 7.
+  weekdays: z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day').max(7),
   durationSec: createSecondsSchema(RANGES.durationSec, 'Time must be between 1 second and 24 hours'),
   distanceM: createIntegerSchema(RANGES.distanceM, 'Distance must be between 1 and 100,000 m'),
   splitSec: createSecondsSchema(RANGES.splitSec, 'Split must be between 1:00 and 5:00'),

@@ -115,8 +115,7 @@ const goalSchema = createRecordSchema('goal', {
 const reminderSchema = createRecordSchema('reminder', {
   kind: z.enum(['logTonight', 'custom']),
   time: fields.localTime,
-  // ISO weekdays: Monday is 1 and Sunday is 7.
-  weekdays: z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day').max(7),
+  weekdays: fields.weekdays,
   message: fields.shortText.default(''),
   enabled: z.boolean(),
 }).refine(({ id, kind }) => (kind === 'logTonight') === (id === LOG_TONIGHT_ID), {
