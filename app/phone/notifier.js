@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from '@bowball/domain';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
@@ -50,6 +50,7 @@ function subscribeToTaps(listener) {
 
 /** The Notifier for phones. */
 export function createNotifier() {
+  const permissionListeners = new Set();
   // Without a handler, a notification that arrives while the app is open is discarded.
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
@@ -71,7 +72,20 @@ export function createNotifier() {
     async requestPermission() {
       await ensureChannel();
       const options = { ios: { allowAlert: true, allowSound: true }, android: {} };
-      return toPermission(await Notifications.requestPermissionsAsync(options));
+      const response = await Notifications.requestPermissionsAsync(options);
+      permissionListeners.forEach((listener) => listener());
+      return toPermission(response);
+    },
+    subscribeToPermission(listener) {
+      permissionListeners.add(listener);
+      // The user may be returning from the system settings.
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+      return () => {
+        permissionListeners.delete(listener);
+        subscription.remove();
+      };
     },
     subscribeToTaps,
   };

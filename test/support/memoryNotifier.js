@@ -10,6 +10,11 @@ function getNextInstant(trigger, afterInstant) {
   }
 }
 
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 /**
  * An in-memory Notifier that delivers notifications as `clock` passes their triggers.
  * Tests control it with setPermission, setPromptResponse, listPending, listDelivered and tapNotification.
@@ -18,6 +23,7 @@ export function createMemoryNotifier({ clock }) {
   const entriesById = new Map();
   const deliveredNotifications = [];
   const tapListeners = new Set();
+  const permissionListeners = new Set();
   let permission = 'undetermined';
   let promptResponse = 'granted';
 
@@ -39,6 +45,12 @@ export function createMemoryNotifier({ clock }) {
     return [...entriesById.values()].map((entry) => entry.notification);
   }
 
+  function setPermission(nextPermission) {
+    deliverDueNotifications();
+    permission = nextPermission;
+    permissionListeners.forEach((listener) => listener());
+  }
+
   return {
     async schedule(notification) {
       deliverDueNotifications();
@@ -52,18 +64,13 @@ export function createMemoryNotifier({ clock }) {
     listPendingIds: async () => listPending().map(({ id }) => id),
     permission: async () => permission,
     async requestPermission() {
-      if (permission === 'undetermined') permission = promptResponse;
+      if (permission === 'undetermined') setPermission(promptResponse);
       return permission;
     },
-    subscribeToTaps(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
-    },
+    subscribeToPermission: (listener) => addListener(permissionListeners, listener),
+    subscribeToTaps: (listener) => addListener(tapListeners, listener),
 
-    setPermission(nextPermission) {
-      deliverDueNotifications();
-      permission = nextPermission;
-    },
+    setPermission,
     setPromptResponse(response) {
       promptResponse = response;
     },

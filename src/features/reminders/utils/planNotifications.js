@@ -1,11 +1,13 @@
 import { addDays, DAYS_PER_WEEK, getWeekday, LOG_TONIGHT_ID, toInstant, toLocalDate } from '@bowball/domain';
+import { getReminderTitle } from './reminders.js';
 
 // iOS keeps 64 pending notifications and silently drops the rest.
 const MAX_PENDING_COUNT = 60;
 const LOG_TONIGHT_DAY_COUNT = 28;
-export const MAX_CUSTOM_COUNT = MAX_PENDING_COUNT - LOG_TONIGHT_DAY_COUNT;
+const MAX_CUSTOM_COUNT = MAX_PENDING_COUNT - LOG_TONIGHT_DAY_COUNT;
 
-export const DEFAULT_MESSAGE = 'Time to train';
+export const NOTIFICATION_LIMIT_MESSAGE =
+  "Your phone can't schedule that many reminders. Choose fewer days or switch another reminder off.";
 
 const ID_SEPARATOR = ':';
 
@@ -26,7 +28,7 @@ function planLogTonight(reminder, loggedDates, now) {
     .filter((date) => reminder.weekdays.includes(getWeekday(date)) && !loggedDates.has(date))
     .map((date) => ({
       id: createNotificationId(reminder, date),
-      title: 'Log tonight',
+      title: getReminderTitle(reminder),
       body: 'Trained today? Log it while you remember the numbers.',
       trigger: { type: 'once', instant: toInstant(date, reminder.time) },
     }))
@@ -35,7 +37,7 @@ function planLogTonight(reminder, loggedDates, now) {
 
 function planCustomReminder(reminder) {
   const { time } = reminder;
-  const content = { title: 'Training reminder', body: reminder.message || DEFAULT_MESSAGE };
+  const content = { title: 'Training reminder', body: getReminderTitle(reminder) };
   const weekdays = [...new Set(reminder.weekdays)];
   if (weekdays.length === DAYS_PER_WEEK) {
     return [{ id: createNotificationId(reminder, 'daily'), ...content, trigger: { type: 'daily', time } }];
