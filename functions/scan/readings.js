@@ -1,5 +1,6 @@
-// A reading is { value, confidence }. A record maps field names to readings: a summary, or one table row.
-import { LOW_CONFIDENCE_THRESHOLD, sumIntervalWork } from '@bowball/domain';
+// A reading is { value, confidence }, optionally with the `resolution` of its last printed digit.
+// A record maps field names to readings: a summary, or one table row.
+import { LOW_CONFIDENCE_THRESHOLD, roundToTenth, sumIntervalWork } from '@bowball/domain';
 
 export const CONFIDENCE = {
   // Other figures on the screen confirm the value.
@@ -8,11 +9,12 @@ export const CONFIDENCE = {
   doubtful: 0.4,
 };
 
-// Every row is rounded on its own, so the sum of the rows drifts from the summary.
-const TOTAL_TOLERANCES = {
-  durationSec: { base: 0.25, perRow: 0.1 },
-  distanceM: { base: 2, perRow: 0.5 },
-};
+const TOTALS = [
+  { totalField: 'durationSec', rowField: 'workSec', monitorResolution: 0.1 },
+  { totalField: 'distanceM', rowField: 'workM', monitorResolution: 1 },
+];
+// Every row is rounded on its own, so their sum drifts from the summary. Counted in the last printed digit.
+const DRIFT_STEPS = { summary: 2, perRow: 0.5 };
 
 export function mapValues(object, transform) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value, key)]));
@@ -24,6 +26,13 @@ export function getValues(record) {
 
 export function isConfident({ confidence }) {
   return confidence >= LOW_CONFIDENCE_THRESHOLD;
+}
+
+export function sumReadings(readings) {
+  return {
+    value: readings.reduce((sum, { value }) => sum + value, 0),
+    confidence: Math.min(...readings.map(({ confidence }) => confidence)),
+  };
 }
 
 /** Converts a result to `{ summary, rows }` records. A field without a confidence gets 0. */
@@ -51,10 +60,14 @@ export function fromReadings({ summary, rows, isComplete }) {
 }
 
 /** True when the work of `rows` adds up to the time and the distance of `summary`. */
-export function matchesTotals(rows, summary, tolerances = TOTAL_TOLERANCES) {
+export function matchesTotals(rows, summary) {
   const sums = sumIntervalWork(rows.map(getValues));
-  return Object.entries(tolerances).every(([field, { base, perRow }]) => {
-    const total = summary[field]?.value;
-    return Boolean(sums[field] && total) && Math.abs(sums[field] - total) <= base + perRow * rows.length;
+  return TOTALS.every(({ totalField, rowField, monitorResolution }) => {
+    const total = summary[totalField];
+    if (!total?.value || !sums[totalField]) return false;
+    const tolerance =
+      DRIFT_STEPS.summary * (total.resolution ?? monitorResolution) +
+      DRIFT_STEPS.perRow * rows.length * (rows[0][rowField]?.resolution ?? monitorResolution);
+    return roundToTenth(Math.abs(sums[totalField] - total.value)) <= tolerance;
   });
 }

@@ -1,4 +1,4 @@
-import { CONFIDENCE, fromReadings, toReadings } from '../readings.js';
+import { CONFIDENCE, fromReadings, sumReadings, toReadings } from '../readings.js';
 import { chooseRows } from './chooseRows.js';
 import { hasSameRows, overlayRows } from './overlap.js';
 import { hasValue, mergeRecords } from './records.js';
@@ -20,13 +20,6 @@ function mergeRepeatedPages(pages) {
     const { rows } = overlayRows(distinctPages[index].rows, page.rows, 0);
     return distinctPages.with(index, { rows, isLast: page.isLast || distinctPages[index].isLast });
   }, []);
-}
-
-function sumReadings(readings) {
-  return {
-    value: readings.reduce((sum, { value }) => sum + value, 0),
-    confidence: Math.min(...readings.map(({ confidence }) => confidence)),
-  };
 }
 
 /** Joins the parsed `results` of one workout's pages, in any order and with any overlap, into one result. */

@@ -1,0 +1,52 @@
+import { getCenterY } from '../figures/bounds.js';
+import { isConsistent } from '../figures/agreement.js';
+import { listTokens } from '../figures/tokens.js';
+import { joinText } from '../../text/decodeGreedy.js';
+import { buildResult } from './buildResult.js';
+import { findMachine, hasRowingWords, isHistory, isMonitorScreen, isOtherSport } from './context.js';
+import { listElements } from './elements.js';
+import { findTable } from './findTable.js';
+import { estimateWork, findTotalRow, resolveSplits } from './splits.js';
+import { chooseReading, chooseWork, listCandidates } from './summary.js';
+
+/** Returns the summary's `candidates`, those of the table's total row included, and the other `rows`. */
+function readFigures(elements, machine) {
+  const table = findTable(elements);
+  if (!table) return { candidates: listCandidates(elements), rows: [] };
+
+  const isOutsideTable = (element) =>
+    getCenterY(element) < table.bounds.top || getCenterY(element) > table.bounds.bottom;
+  const candidates = listCandidates(elements.filter(isOutsideTable));
+  const labelled = {
+    time: chooseReading(candidates, 'time'),
+    distance: chooseReading(candidates, 'distance'),
+  };
+  const totalRow = findTotalRow(table.rows, labelled, machine);
+  const totals = Object.entries(totalRow ?? {}).flatMap(([quantity, reading]) =>
+    reading ? { ...reading, quantity, rank: 0 } : [],
+  );
+  return {
+    candidates: [...totals, ...candidates],
+    rows: table.rows.map(({ cells }) => cells).filter((cells) => cells !== totalRow),
+  };
+}
+
+/** Reads an app's screenshot or another maker's monitor: labelled figures and a table of splits. */
+export async function readLabelledScreen(scene) {
+  const textBoxes = await scene.readTextBoxes();
+  const text = joinText(textBoxes, '\n').toLowerCase();
+  const tokens = listTokens(textBoxes);
+  const dateTokens = tokens.filter(({ kind }) => kind === 'date');
+  if (isMonitorScreen(text) || isOtherSport(text) || isHistory(dateTokens)) return null;
+
+  const machine = findMachine(text);
+  const { candidates, rows } = readFigures(listElements(tokens), machine);
+  const printedWork = chooseWork(candidates, machine);
+  const work = printedWork ?? estimateWork(rows, machine);
+  if (!work) return null;
+
+  const splits = resolveSplits(rows, printedWork ?? {}, machine);
+  // A printed pace that agrees with time and distance per 500 m identifies the sport without any word.
+  const isRowing = hasRowingWords(text) || [work, ...splits.rows].some((row) => isConsistent(row, machine));
+  return isRowing ? buildResult({ text, machine, dateTokens, candidates, work, splits }) : null;
+}
