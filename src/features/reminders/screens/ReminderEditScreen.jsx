@@ -21,23 +21,25 @@ export function ReminderEditScreen({ route }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const reminders = listReminders(useSelector(selectReminders));
+  const listedReminder = reminders.find(({ id }) => id === route.params?.reminderId);
   // Held in state, so that the screen does not change while it closes after a deletion.
-  const [reminder] = useState(reminders.find(({ id }) => id === route.params?.reminderId) ?? NEW_REMINDER);
-  const { id, kind, time, weekdays, message } = reminder;
+  // As with an alarm, saving a reminder switches it on.
+  const [reminder] = useState({ ...NEW_REMINDER, ...listedReminder, enabled: true });
+  const { kind, time, weekdays, message } = reminder;
 
   const editForm = useEditForm({
     schema: createReminderFormSchema(reminder, reminders),
     defaultValues: { time, weekdays, message },
     async onSave(values) {
       // The reminder is saved whatever the answer; Settings then explains a denial.
-      if (reminder.enabled) await notifier.requestPermission();
+      await notifier.requestPermission();
       await dispatch(saveRecord({ ...reminder, ...values }));
     },
   });
 
   const deletion = useAsyncAction(async () => {
     if (!(await confirm(DELETE_PROMPT))) return;
-    await dispatch(deleteRecord(id));
+    await dispatch(deleteRecord(reminder.id));
     editForm.close();
   });
 
@@ -53,7 +55,7 @@ export function ReminderEditScreen({ route }) {
       <DateTimeField name="time" label="Time" mode="time" />
       <WeekdaysField name="weekdays" label="Days" />
       {deletion.error && <Banner tone="error" message={SAVE_FAILED_MESSAGE} />}
-      {kind === 'custom' && id ? (
+      {kind === 'custom' && reminder.id ? (
         <Button label="Delete reminder" variant="destructive" onPress={deletion.run} />
       ) : null}
     </FormScreen>

@@ -18,7 +18,6 @@ export const NEW_REMINDER = {
   time: '07:00',
   weekdays: [],
   message: '',
-  enabled: true,
 };
 
 /** "Log tonight", whether stored or not, followed by the custom reminders in order of time. */
