@@ -1,3 +1,4 @@
+import { deletePurchaseClaims } from '../billing/index.js';
 import { getAccountRefs } from '../shared/index.js';
 import { revokeAppleToken } from '../signIn/index.js';
 
@@ -7,6 +8,7 @@ export async function eraseAccount(services, uid) {
   const refs = getAccountRefs(firestore, uid);
   await revokeAppleToken(services, uid);
   await deleteAuthUser(auth, uid);
+  await deletePurchaseClaims(firestore, uid);
   await firestore.recursiveDelete(refs.user);
   await refs.deletionMarker.update({ completedAt: await clock.now() });
 }

@@ -47,6 +47,8 @@ export { parseOutline } from './outline.js';
 export {
   DISTANCE_PIECE_KEYS,
   formatPieceKey,
+  formatPieceResult,
+  getResultField,
   listPieces,
   listStandardKeys,
   parsePieceKey,
@@ -56,7 +58,7 @@ export {
 } from './pieces.js';
 export { buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from './plan.js';
 export { createDraftFromPlan, getPlannedPieceKey, parsePlannedOutline } from './plannedWork.js';
-export { ERROR_REASONS, PUSH_OUTCOMES } from './protocol.js';
+export { ERROR_REASONS, PUSH_OUTCOMES, RECEIPT_ERROR_REASONS, SCAN_ERROR_REASONS } from './protocol.js';
 export { parseRecord } from './recordSchemas.js';
 export {
   createTombstone,

@@ -14,3 +14,20 @@ export const PUSH_OUTCOMES = {
   // The record is invalid, and `reason` is a message for the user.
   refused: 'refused',
 };
+
+/** The `details.reason` of the errors of `scanImage`. None of them uses a scan. */
+export const SCAN_ERROR_REASONS = {
+  quotaExceeded: 'quotaExceeded',
+  dailyLimitReached: 'dailyLimitReached',
+  invalidImage: 'invalidImage',
+  imageTooLarge: 'imageTooLarge',
+  unreadablePage: 'unreadablePage',
+  differentWorkout: 'differentWorkout',
+  serviceError: 'serviceError',
+};
+
+/** The `details.reason` of the errors of `verifyReceipt`. */
+export const RECEIPT_ERROR_REASONS = {
+  invalidReceipt: 'invalidReceipt',
+  receiptInUse: 'receiptInUse',
+};

@@ -11,7 +11,16 @@ const MIN_QUOTA_WEEK_MS = 5 * MS_PER_DAY;
 export function getCurrentQuota(scanQuota, now, timeZone) {
   if (isQuotaWeekOpen(scanQuota, now)) return scanQuota;
   const earliestEnd = Math.max(now, scanQuota.resetsAt + MIN_QUOTA_WEEK_MS);
-  return { used: 0, resetsAt: getNextMondayMidnight(earliestEnd, timeZone) };
+  return { used: 0, resetsAt: getNextMondayMidnight(earliestEnd, resolveTimeZone(timeZone)) };
+}
+
+// A phone can name a zone that is newer than the server's time zone data. It must still be able to scan.
+function resolveTimeZone(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return 'UTC';
+  }
 }
 
 function getNextMondayMidnight(instant, timeZone) {

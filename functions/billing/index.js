@@ -1,0 +1,3 @@
+export { deletePurchaseClaims } from './purchaseClaims.js';
+export { createUnavailableReceiptVerifier } from './unavailableReceiptVerifier.js';
+export { verifyReceipt } from './verifyReceipt.js';
