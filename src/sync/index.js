@@ -1,1 +1,2 @@
 export { createAccountManager } from './accountManager.js';
+export { yieldToEventLoop } from './yieldToEventLoop.js';

@@ -1,4 +1,5 @@
 import { createDeleteEntries, createImportEntries, createSaveEntries } from './localChanges.js';
+import { yieldToEventLoop } from './yieldToEventLoop.js';
 
 const RECORDS_PER_CHUNK = 200;
 
@@ -34,8 +35,4 @@ export function createRecordEditor({ services: { createId }, replica, connection
       storeInChunks(assignIds(fieldsList), createImportEntries, onProgress),
     deleteRecords: (ids) => storeInChunks(ids, createDeleteEntries),
   };
-}
-
-function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -27,6 +27,7 @@ export {
   selectPlannedSessions,
   selectProfile,
   selectRecordById,
+  selectRecordsById,
   selectReminders,
   selectSessions,
   selectSignOutReason,

@@ -1,11 +1,11 @@
-import { isTombstone, RECORD_TYPES } from '@bowball/domain';
+import { RECORD_TYPES } from '@bowball/domain';
 import { accountClosed, accountOpened, recordsChanged } from './actions.js';
 
 const EMPTY_RECORDS = Object.fromEntries(RECORD_TYPES.map((recordType) => [recordType, {}]));
 
 /**
- * Live records as `state[recordType][id]`. This is a plain reducer because `createReducer` would
- * deep-freeze every session and interval, which delays the start of a long log.
+ * Records and tombstones as `state[recordType][id]`. This is a plain reducer because
+ * `createReducer` would deep-freeze every session and interval, which delays the start of a long log.
  */
 export function recordsReducer(state = EMPTY_RECORDS, action) {
   if (accountOpened.match(action)) return applyRecords(EMPTY_RECORDS, action.payload.records);
@@ -19,8 +19,7 @@ function applyRecords(state, records) {
   for (const record of records) {
     const { id, recordType } = record;
     if (nextState[recordType] === state[recordType]) nextState[recordType] = { ...state[recordType] };
-    if (isTombstone(record)) delete nextState[recordType][id];
-    else nextState[recordType][id] = record;
+    nextState[recordType][id] = record;
   }
   return nextState;
 }

@@ -1,4 +1,4 @@
-import { compareSessions, computeBests, PROFILE_ID } from '@bowball/domain';
+import { compareSessions, computeBests, isTombstone, PROFILE_ID } from '@bowball/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 // Screens render this while a damaged profile waits for the next sync.
@@ -38,12 +38,20 @@ export const selectDistanceUnit = (state) => selectProfile(state).distanceUnit;
 
 /** The live record with `id`, or undefined. */
 export function selectRecordById(state, id) {
-  return Object.values(state.records).find((recordsById) => Object.hasOwn(recordsById, id))?.[id];
+  const record = Object.values(state.records).find((recordsById) => Object.hasOwn(recordsById, id))?.[id];
+  return record && !isTombstone(record) ? record : undefined;
 }
+
+/** Every record by id, including tombstones. */
+export const selectRecordsById = createSelector([(state) => state.records], (recordsByType) =>
+  Object.assign({}, ...Object.values(recordsByType)),
+);
 
 function createListSelector(recordType, compareRecords) {
   return createSelector([(state) => state.records[recordType]], (recordsById) =>
-    Object.values(recordsById).sort(compareRecords),
+    Object.values(recordsById)
+      .filter((record) => !isTombstone(record))
+      .sort(compareRecords),
   );
 }
 

@@ -1,0 +1,3 @@
+export { createMemoryKeyValueStore } from './memoryKeyValueStore.js';
+export { createMemoryServer } from './memoryServer.js';
+export { createSignedInPhone, createTestPhone, waitUntilIdle } from './testPhone.js';
