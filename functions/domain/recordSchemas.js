@@ -17,6 +17,8 @@ function createRecordSchema(recordType, shape) {
     recordType: z.literal(recordType),
     updatedAt: fields.instant,
     deletedAt: z.null().default(null),
+    // Shared by the records of one import, so that the import can be undone.
+    importedAt: fields.instant.optional(),
     ...shape,
   });
 }
