@@ -39,6 +39,7 @@ export const fieldSchemas = {
   dragFactor: createIntegerSchema(RANGES.dragFactor, 'Drag factor must be between 40 and 300'),
   plannedMin: createIntegerSchema({ min: 1, max: 1440 }, 'Minutes must be between 1 and 1440'),
   baseline2kSec: createSecondsSchema({ min: 240, max: 1200 }, 'A 2k time must be between 4:00 and 20:00'),
+  displayName: createTextSchema(LIMITS.titleLength).min(1, 'Enter your name'),
   title: createTextSchema(LIMITS.titleLength),
   shortText: createTextSchema(LIMITS.shortTextLength),
   notes: createTextSchema(LIMITS.notesLength),

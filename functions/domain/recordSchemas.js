@@ -25,7 +25,7 @@ function createRecordSchema(recordType, shape) {
 
 const profileSchema = createRecordSchema('profile', {
   id: z.literal(PROFILE_ID),
-  displayName: fields.title.min(1, 'Enter your name'),
+  displayName: fields.displayName,
   mainGoalId: defaultToNull(fields.id),
   baseline2kSec: defaultToNull(fields.baseline2kSec),
   distanceUnit: z.enum(DISTANCE_UNITS).default('m'),
