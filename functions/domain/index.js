@@ -43,7 +43,7 @@ export {
 export { fieldSchemas } from './fieldSchemas.js';
 export { computeGoalProgress } from './goals.js';
 export { isInRange, LIMITS, RANGES } from './limits.js';
-export { parseOutline } from './outline.js';
+export { MAX_BARE_REST_MIN, parseOutline } from './outline.js';
 export {
   DISTANCE_PIECE_KEYS,
   formatPieceKey,

@@ -7,7 +7,7 @@ import { isRowingType } from './sessions.js';
 // The shortest distance that a monitor accepts. Below it, `30` and `30m` mean minutes.
 const MIN_PIECE_M = 100;
 // Without a unit, `5r` is five minutes of rest and `90r` is ninety seconds.
-const MAX_BARE_REST_MIN = 10;
+export const MAX_BARE_REST_MIN = 10;
 
 const TIME = String.raw`(?:\d*:\d{2}|\d+(?:'|min)\d{2}"?|\d+(?:\.\d+)?) ?(?:'|"|minutes?|mins?|m|seconds?|secs?|s)?`;
 const REST_MARKER = '(?:rest|recovery|rec|off|ri|r)';
