@@ -1,0 +1,59 @@
+import { DATE_FORMAT } from './dateFormat.js';
+import {
+  HEART_RATE_FORMAT,
+  NUMBER_FORMAT,
+  RATE_FORMAT,
+  REST_METRES_FORMAT,
+  REST_TIME_FORMAT,
+  TIME_FORMAT,
+} from './formats.js';
+import { TITLE_FORMAT } from './titleFormat.js';
+
+// A value that the arithmetic confirms needs far less from the recogniser than one that stands alone.
+const MIN_CHECKED_AGREEMENT = 0.2;
+const MIN_UNCHECKED_AGREEMENT = 0.92;
+
+function listDoubtfulWorkCells(row, { printed }, display) {
+  return [
+    [row.time, TIME_FORMAT, printed.workSec],
+    [row.metres, NUMBER_FORMAT, printed.workM],
+    [row.pace, display.format, printed.pace],
+  ]
+    .filter(([cell, format, value]) => cell.measureAgreement(format, value) < MIN_CHECKED_AGREEMENT)
+    .map(([cell]) => cell);
+}
+
+function isDoubtful(cell, format, minAgreement = MIN_UNCHECKED_AGREEMENT) {
+  const [best] = cell.listCandidates(format);
+  return !best || cell.measureAgreement(format, best.value) < minAgreement;
+}
+
+function listDoubtfulUncheckedCells({ summary, rows, date, title, restTotal }) {
+  const workRows = [summary, ...rows];
+  const restRows = rows.map(({ rest }) => rest).filter(Boolean);
+  const hasHeartRate = workRows.some(({ heartRate }) => heartRate.readValue(HEART_RATE_FORMAT));
+  return [
+    [date, DATE_FORMAT],
+    [title, TITLE_FORMAT, MIN_CHECKED_AGREEMENT],
+    ...(restTotal ? [[restTotal, REST_METRES_FORMAT]] : []),
+    ...workRows.map(({ rate }) => [rate, RATE_FORMAT]),
+    ...(hasHeartRate ? workRows.map(({ heartRate }) => [heartRate, HEART_RATE_FORMAT]) : []),
+    ...restRows.map(({ time }) => [time, REST_TIME_FORMAT]),
+    ...restRows.map(({ metres }) => [metres, NUMBER_FORMAT]),
+  ]
+    .filter((check) => isDoubtful(...check))
+    .map(([cell]) => cell);
+}
+
+/** The cells that are worth another pass: those that contradict `hypothesis`, or are unsure in themselves. */
+export function listDoubtfulCells(table, { display, summary, readings }) {
+  const workCells = table.rows.flatMap((row) => {
+    const reading = readings.find((candidate) => candidate.row === row);
+    return reading ? listDoubtfulWorkCells(row, reading, display) : [row.time, row.metres, row.pace];
+  });
+  return [
+    ...listDoubtfulWorkCells(table.summary, summary, display),
+    ...workCells,
+    ...listDoubtfulUncheckedCells(table),
+  ];
+}

@@ -1,0 +1,79 @@
+import { maxBy } from '../statistics.js';
+import { WHITE } from './flattenLighting.js';
+import { composeTransforms, createTranslation } from './transforms.js';
+
+const MIN_INK_LEVEL = 110;
+// The detector has already levelled the rows, but a side-on view can slant the columns much further.
+const MAX_ROW_SLOPE = 0.12;
+const MAX_COLUMN_SLOPE = 0.3;
+const MAX_FAN = 0.12;
+const COARSE_STEP = 0.03;
+const REFINEMENT_COUNT = 3;
+
+/** Ink pixels, relative to the centre of the image. */
+function collectInk({ pixels, width, height }) {
+  const ink = { xs: [], ys: [], weights: [] };
+  for (let index = 0; index < pixels.length; index += 1) {
+    const level = WHITE - pixels[index];
+    if (level < MIN_INK_LEVEL) continue;
+    ink.xs.push((index % width) - width / 2);
+    ink.ys.push(Math.floor(index / width) - height / 2);
+    ink.weights.push(level);
+  }
+  return ink;
+}
+
+/** How sharply the ink falls into lines whose slope is `slope` at the centre and `slope + fan` at `radius`. */
+function measureSharpness({ along, across, weights, radius }, { slope, fan }) {
+  const profile = new Float32Array(4 * radius);
+  const convergence = fan / radius;
+  for (let index = 0; index < weights.length; index += 1) {
+    const position = (across[index] - slope * along[index]) / (1 + convergence * along[index]) + 2 * radius;
+    const bin = Math.floor(position);
+    profile[bin] += weights[index] * (1 - position + bin);
+    profile[bin + 1] += weights[index] * (position - bin);
+  }
+  let sharpness = 0;
+  // Bins are compared in pairs: single bins would favour slope 0, where no pixel is shared between two bins.
+  for (let bin = 3; bin < profile.length; bin += 1) {
+    sharpness += (profile[bin] + profile[bin - 1] - profile[bin - 2] - profile[bin - 3]) ** 2;
+  }
+  return sharpness;
+}
+
+function listOffsets(limit, step) {
+  const stepCount = Math.round(limit / step);
+  return Array.from({ length: 2 * stepCount + 1 }, (_, index) => (index - stepCount) * step);
+}
+
+function searchGrid(projection, centre, slopeLimit, fanLimit, step) {
+  const candidates = listOffsets(slopeLimit, step).flatMap((slope) =>
+    listOffsets(fanLimit, step).map((fan) => ({ slope: centre.slope + slope, fan: centre.fan + fan })),
+  );
+  return maxBy(candidates, (candidate) => measureSharpness(projection, candidate));
+}
+
+function fitLines(projection, maxSlope) {
+  let best = searchGrid(projection, { slope: 0, fan: 0 }, maxSlope, MAX_FAN, COARSE_STEP);
+  for (let level = 1; level <= REFINEMENT_COUNT; level += 1) {
+    const step = COARSE_STEP / 2 ** level;
+    best = searchGrid(projection, best, step, step, step);
+  }
+  return best;
+}
+
+/**
+ * Finds the vanishing points of the rows and the columns in a flattened image, and returns the
+ * transform under which rows are level and columns upright.
+ */
+export function findPerspective(image) {
+  const { xs, ys, weights } = collectInk(image);
+  const radius = Math.ceil(Math.max(image.width, image.height) / 2);
+  const rows = fitLines({ along: xs, across: ys, weights, radius }, MAX_ROW_SLOPE);
+  const columns = fitLines({ along: ys, across: xs, weights, radius }, MAX_COLUMN_SLOPE);
+  return composeTransforms(
+    createTranslation(image.width / 2, image.height / 2),
+    [1, columns.slope, 0, rows.slope, 1, 0, -rows.fan / radius, -columns.fan / radius, 1],
+    createTranslation(-image.width / 2, -image.height / 2),
+  );
+}

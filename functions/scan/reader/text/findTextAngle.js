@@ -1,0 +1,26 @@
+import { maxBy, sum } from '../statistics.js';
+
+// A shorter stripe is a lone character or an icon, and its angle means nothing.
+const MIN_WORD_ELONGATION = 2.5;
+// Perspective fans the lines of one screen by up to this angle.
+const MAX_DEVIATION_RAD = 0.2;
+
+/** The angle from `angleRad` to the stripe, which is the same after half a turn. */
+const measureDeviation = (stripe, angleRad) => Math.atan(Math.tan(stripe.angleRad - angleRad));
+
+/** Whether the stripe is a run of several characters in the direction `angleRad`. */
+export const isWordAlong = (stripe, angleRad) =>
+  stripe.length > MIN_WORD_ELONGATION * stripe.thickness &&
+  Math.abs(measureDeviation(stripe, angleRad)) < MAX_DEVIATION_RAD;
+
+/** The direction in which most text runs, in radians. It cannot tell upright from upside down. */
+export function findTextAngle(stripes) {
+  const sumLengths = (group) => sum(group.map(({ length }) => length));
+  const groups = stripes.map(({ angleRad }) => stripes.filter((stripe) => isWordAlong(stripe, angleRad)));
+  const words = maxBy(groups, sumLengths) ?? [];
+  if (words.length === 0) return 0;
+  const [{ angleRad }] = words;
+  return (
+    angleRad + sum(words.map((word) => word.length * measureDeviation(word, angleRad))) / sumLengths(words)
+  );
+}
