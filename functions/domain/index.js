@@ -59,7 +59,7 @@ export {
 export { buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from './plan.js';
 export { createDraftFromPlan, getPlannedPieceKey, parsePlannedOutline } from './plannedWork.js';
 export { ERROR_REASONS, PUSH_OUTCOMES, RECEIPT_ERROR_REASONS, SCAN_ERROR_REASONS } from './protocol.js';
-export { parseRecord } from './recordSchemas.js';
+export { intervalSchema, parseRecord } from './recordSchemas.js';
 export {
   createTombstone,
   IMPORT_TIMESTAMP,

@@ -1,5 +1,5 @@
 import { formatDistance } from './distance.js';
-import { formatShortDuration, SECONDS_PER_MINUTE } from './duration.js';
+import { formatDuration, formatShortDuration, SECONDS_PER_MINUTE } from './duration.js';
 import { getIntervalWork } from './sessions.js';
 import { computeSplitSec } from './split.js';
 
@@ -26,6 +26,16 @@ export function formatPieceKey(pieceKey, distanceUnit) {
   if (distanceM) return formatDistance(distanceM, distanceUnit);
   const minutes = durationSec / SECONDS_PER_MINUTE;
   return Number.isInteger(minutes) ? `${minutes} min` : formatShortDuration(durationSec);
+}
+
+/** The figure that a piece leaves open: the time of a fixed distance, or the distance of a fixed time. */
+export function getResultField(pieceKey) {
+  return parsePieceKey(pieceKey).distanceM ? 'durationSec' : 'distanceM';
+}
+
+export function formatPieceResult({ durationSec, distanceM }, pieceKey, distanceUnit) {
+  const isTime = getResultField(pieceKey) === 'durationSec';
+  return isTime ? formatDuration(durationSec) : formatDistance(distanceM, distanceUnit);
 }
 
 /**

@@ -18,14 +18,13 @@ export function linkPlannedSessions(plannedSessions, sessions) {
 
 /**
  * `weekCount` weeks from today's, each `{ weekStart, plannedLoad, doneLoad, days }`. A day is
- * `{ date, items, unplannedSessions, plannedLoad, doneLoad }`, with items from `linkPlannedSessions`.
+ * `{ date, items, unplannedSessions, plannedLoad, doneLoad, maxPlannedRpe, maxDoneRpe }`.
+ * `planItems` come from `linkPlannedSessions`.
  */
 export function buildPlanWeeks(planItems, sessions, { today, weekCount }) {
   const firstWeekStart = getWeekStart(today);
   const recentSessions = filterSessionsByWeek(sessions, firstWeekStart, weekCount).sort(compareSessions);
-  const upcomingItems = planItems
-    .filter((item) => item.plannedSession.date >= firstWeekStart)
-    .sort(compareItems);
+  const upcomingItems = planItems.filter((item) => item.plannedSession.date >= firstWeekStart);
   const linkedSessions = new Set(planItems.map((item) => item.loggedSession));
 
   function buildDay(date) {
@@ -37,6 +36,8 @@ export function buildPlanWeeks(planItems, sessions, { today, weekCount }) {
       unplannedSessions: daySessions.filter((session) => !linkedSessions.has(session)),
       plannedLoad: sumPlannedLoad(items),
       doneLoad: sumVolume(daySessions).load,
+      maxPlannedRpe: Math.max(0, ...listUnskipped(items).map(({ plannedRpe }) => plannedRpe)),
+      maxDoneRpe: Math.max(0, ...daySessions.map(({ rpe }) => rpe)),
     };
   }
 
@@ -52,15 +53,15 @@ export function buildPlanWeeks(planItems, sessions, { today, weekCount }) {
   });
 }
 
-// A planned session has no time of day. Ordering by id keeps a day's list the same on every device.
-function compareItems(first, second) {
-  return first.plannedSession.id < second.plannedSession.id ? -1 : 1;
+function listUnskipped(items) {
+  return items.filter((item) => item.status !== 'skipped').map((item) => item.plannedSession);
 }
 
 function sumPlannedLoad(items) {
-  return items
-    .filter((item) => item.status !== 'skipped')
-    .reduce((total, item) => total + computePlannedLoad(item.plannedSession), 0);
+  return listUnskipped(items).reduce(
+    (total, plannedSession) => total + computePlannedLoad(plannedSession),
+    0,
+  );
 }
 
 /**

@@ -24,6 +24,7 @@ export { ChartCard } from './charts/ChartCard.jsx';
 export { LineChart } from './charts/LineChart.jsx';
 export { ChoiceField } from './forms/ChoiceField.jsx';
 export { DateTimeField } from './forms/DateTimeField.jsx';
+export { DeleteRecordButton } from './forms/DeleteRecordButton.jsx';
 export { DurationField } from './forms/DurationField.jsx';
 export { EffortField } from './forms/EffortField.jsx';
 export { FieldFrame } from './forms/FieldFrame.jsx';

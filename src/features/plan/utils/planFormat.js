@@ -1,0 +1,66 @@
+import {
+  formatDistance,
+  formatNumber,
+  formatPieceKey,
+  formatShortDuration,
+  getEffortBand,
+  getPlannedPieceKey,
+  RACE_DISTANCE_M,
+  toPieceKey,
+} from '@bowball/domain';
+import { EFFORT_LABELS, SESSION_TYPE_LABELS } from '#shared/copy';
+import { joinDetails } from '#shared/utils';
+
+export function formatLoad(load) {
+  return formatNumber(Math.round(load));
+}
+
+export function describeLoad({ plannedLoad, doneLoad }) {
+  return `${formatLoad(plannedLoad)} planned, ${formatLoad(doneLoad)} done`;
+}
+
+/** The `BarChart` values of a day or a week: done load fills the outline of planned load. */
+export function toLoadBar({ plannedLoad, doneLoad }) {
+  const maxLoad = Math.max(plannedLoad, doneLoad);
+  return {
+    value: doneLoad,
+    plannedValue: plannedLoad,
+    valueLabel: maxLoad > 0 ? formatLoad(maxLoad) : undefined,
+  };
+}
+
+export function describePlannedSession({ type, plannedMin, plannedRpe }) {
+  return joinDetails(
+    SESSION_TYPE_LABELS[type],
+    `${plannedMin} min`,
+    EFFORT_LABELS[getEffortBand(plannedRpe)],
+  );
+}
+
+export function describeResult({ distanceM, durationSec }, distanceUnit) {
+  const time = formatShortDuration(durationSec);
+  return distanceM ? `${formatDistance(distanceM, distanceUnit)} in ${time}` : time;
+}
+
+/** A parsed outline in full, so that the rower can check how it was read. */
+export function describeOutline({ intervals, rateSpm }, distanceUnit) {
+  const pieces = intervals.map(({ workM, workSec }) =>
+    formatPieceKey(toPieceKey({ distanceM: workM, durationSec: workSec }), distanceUnit),
+  );
+  const isRepeated = pieces.length > 1 && new Set(pieces).size === 1;
+  const rests = [...new Set(intervals.map((interval) => interval.restSec))].filter(Boolean);
+  return joinDetails(
+    isRepeated ? `${pieces.length} × ${pieces[0]}` : pieces.join(', '),
+    rests.length > 0 && `${rests.map(formatShortDuration).join(' and ')} rest`,
+    rateSpm && `rate ${rateSpm}`,
+  );
+}
+
+/** The `{ pieceKey, effortBand }` that a planned session's targets are for, or null if it has none. */
+export function getTargetSubject(plannedSession) {
+  if (plannedSession.type !== 'erg') return null;
+  const effortBand = getEffortBand(plannedSession.plannedRpe);
+  // Hard work has no training range, and without a named piece rowers pace it from their 2k.
+  const defaultPieceKey = effortBand === 'hard' ? toPieceKey({ distanceM: RACE_DISTANCE_M }) : null;
+  return { pieceKey: getPlannedPieceKey(plannedSession) ?? defaultPieceKey, effortBand };
+}

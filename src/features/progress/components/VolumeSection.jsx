@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { BarChart, ChartCard, Section, SegmentedControl } from '#shared/components';
+import { SESSION_TYPE_LABELS } from '#shared/copy';
+import { useToday } from '#shared/hooks';
+import { selectDistanceUnit } from '#shared/state';
+import { colors } from '#shared/theme';
+import { toOptions } from '#shared/utils';
+import { selectGoalSummaries, selectWeeklyVolume, VOLUME_WEEK_COUNT } from '../selectors.js';
+import { buildVolumeChart } from '../utils/volumeChart.js';
+
+const TYPE_OPTIONS = [{ value: null, label: 'All' }, ...toOptions(SESSION_TYPE_LABELS)];
+
+export function VolumeSection() {
+  const today = useToday();
+  const [sessionType, setSessionType] = useState(null);
+  const weeks = useSelector((state) => selectWeeklyVolume(state, today, sessionType));
+  const summaries = useSelector((state) => selectGoalSummaries(state, today));
+  // A weekly goal counts every type, so its line would mislead on a filtered chart.
+  const goals = sessionType ? [] : summaries.map((summary) => summary.goal);
+
+  return (
+    <Section title={`Volume · last ${VOLUME_WEEK_COUNT} weeks`}>
+      <SegmentedControl
+        label="Session type"
+        options={TYPE_OPTIONS}
+        value={sessionType}
+        onChange={setSessionType}
+      />
+      <VolumeCard title="Distance per week" volumeUnit="metres" weeks={weeks} goals={goals} />
+      <VolumeCard title="Minutes per week" volumeUnit="minutes" weeks={weeks} goals={goals} />
+    </Section>
+  );
+}
+
+function VolumeCard({ title, volumeUnit, weeks, goals }) {
+  const distanceUnit = useSelector(selectDistanceUnit);
+  const { bars, summary, description } = buildVolumeChart(weeks, { volumeUnit, distanceUnit });
+  return (
+    <ChartCard title={title} summary={summary}>
+      <BarChart
+        bars={bars.map((bar) => ({ ...bar, color: bar.isCurrent ? colors.text : colors.captionText }))}
+        goalValue={goals.find((goal) => goal.volumeUnit === volumeUnit)?.targetValue}
+        description={`${title}. ${description}`}
+      />
+    </ChartCard>
+  );
+}

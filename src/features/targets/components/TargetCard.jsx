@@ -1,0 +1,61 @@
+import {
+  computeTarget,
+  computeTrainingRange,
+  formatDuration,
+  formatPieceKey,
+  formatPieceResult,
+} from '@bowball/domain';
+import { useNavigation } from '@react-navigation/native';
+import { AppText, Card, ListCard, ListRow } from '#shared/components';
+import { useTargets } from '../hooks/useTargets.js';
+import { describeReference, formatTrainingRange } from '../utils/targetFormat.js';
+import { TargetFigure } from './TargetFigure.jsx';
+
+/**
+ * The all-out target for `pieceKey` and the training range for `effortBand`; either may be omitted.
+ * A free account gets a link to the Paywall instead, which calls `onNavigate()` first.
+ */
+export function TargetCard({ pieceKey, effortBand, onNavigate }) {
+  const navigation = useNavigation();
+  const { isLocked, reference, distanceUnit } = useTargets();
+
+  function openPaywall() {
+    onNavigate?.();
+    navigation.navigate('Paywall');
+  }
+
+  if (isLocked) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="lock"
+          title="Target splits"
+          subtitle="From your own results, with Pro"
+          onPress={openPaywall}
+        />
+      </ListCard>
+    );
+  }
+
+  const range = reference && computeTrainingRange(reference, effortBand);
+  const target = reference && pieceKey && computeTarget(reference, pieceKey);
+  return (
+    <Card testID="target-card">
+      {range && (
+        <TargetFigure
+          label="Training range"
+          splitText={formatTrainingRange(range)}
+          detail={`${range.powerPercent.min}–${range.powerPercent.max}% of your 2k watts`}
+        />
+      )}
+      {target && (
+        <TargetFigure
+          label={`All-out target for ${formatPieceKey(pieceKey, distanceUnit)}`}
+          splitText={formatDuration(target.splitSec)}
+          detail={`${formatPieceResult(target, pieceKey, distanceUnit)} as a single piece`}
+        />
+      )}
+      <AppText variant="footnote">{describeReference(reference, distanceUnit)}</AppText>
+    </Card>
+  );
+}
