@@ -58,3 +58,7 @@ test('hourly calls from any time zones over three Mondays open four quota weeks'
   );
   fc.assert(property, { seed: 1, numRuns: 50 });
 });
+
+test('an unknown time zone counts as UTC', () => {
+  assert.equal(getResetTime(INITIAL_QUOTA, '2026-06-10T12:00Z', 'Not/A_Zone'), '2026-06-15T00:00:00.000Z');
+});
