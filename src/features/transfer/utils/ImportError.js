@@ -1,0 +1,17 @@
+/** A file that cannot be imported. The message names the cause and is shown to the user. */
+export class ImportError extends Error {
+  name = 'ImportError';
+}
+
+/**
+ * A file with two valid readings. `question` is `{ key, text, options: [{ value, label }] }`;
+ * read the file again with the chosen value in `answers[key]`.
+ */
+export class AmbiguityError extends ImportError {
+  name = 'AmbiguityError';
+
+  constructor(question) {
+    super(question.text);
+    this.question = question;
+  }
+}

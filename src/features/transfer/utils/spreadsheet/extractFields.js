@@ -1,0 +1,42 @@
+import { parseDecimal } from '../cells/numbers.js';
+import { normalizeCell } from '../cells/text.js';
+import { TIME_UNIT_NAME } from './headingNames.js';
+
+const TIME_PART_UNITS = ['hours', 'minutes', 'seconds'];
+const TIME_PART_BASE = 60;
+
+/**
+ * Maps a table row to `{ rowNumber, cells, text, notes, isMisaligned }`. `cells[field]` lists the
+ * field's non-blank `{ text, column }`, `text[field]` is the first of those texts, and `notes` is verbatim.
+ */
+export function extractFields({ rowNumber, cells: rawCells }, layout) {
+  const cells = {};
+  const text = {};
+  for (const [field, columns] of Object.entries(layout.columns)) {
+    const fieldCells = columns
+      .map((column) => ({ column, text: normalizeCell(rawCells[column.index] ?? '') }))
+      .filter((cell) => cell.text !== '');
+    cells[field] = columns[1]?.name === TIME_UNIT_NAME ? joinTimeParts(fieldCells) : fieldCells;
+    text[field] = cells[field][0]?.text;
+  }
+  return { rowNumber, cells, text, ...extractNotes(rawCells, layout) };
+}
+
+// "Minutes" and "Seconds" are two parts of one time, unless the seconds are a total of their own.
+function joinTimeParts(cells) {
+  const parts = TIME_PART_UNITS.flatMap((unit) => cells.find((cell) => cell.column.unit === unit) ?? []);
+  if (parts.length < 2 || parts.slice(1).some(({ text }) => parseDecimal(text) >= TIME_PART_BASE))
+    return cells;
+  return [{ ...parts[0], text: parts.map(({ text, column }) => text + column.unit).join('') }];
+}
+
+// Surplus cells come from an unquoted delimiter. It is harmless inside a final note, but inside a
+// number (5,250) it shifts every later cell.
+function extractNotes(rawCells, { columns, columnCount, delimiter, origin }) {
+  const [notesColumn] = columns.notes ?? (origin === 'custom' ? columns.description : null) ?? [];
+  const notes = rawCells[notesColumn?.index] ?? '';
+  if (!rawCells.slice(columnCount).some((cell) => cell.trim())) return { notes, isMisaligned: false };
+
+  const isFinalNote = notesColumn?.index === columnCount - 1 && /[^\d\s:.]/.test(notes);
+  return { notes: rawCells.slice(columnCount - 1).join(delimiter), isMisaligned: !isFinalNote };
+}

@@ -1,0 +1,96 @@
+import {
+  computeSplitSec,
+  fieldSchemas,
+  formatDuration,
+  hasSplitMismatch,
+  IMPORT_TIMESTAMP,
+  isInRange,
+  parseRecord,
+  RANGES,
+  toInstant,
+} from '@bowball/domain';
+import { parseActivity } from '../cells/activities.js';
+import { parseTimeOfDay } from '../cells/dates.js';
+import { parseGroupedNumber } from '../cells/numbers.js';
+import { quoteCell } from '../cells/text.js';
+import { toConcept2Id } from '../sessionIdentity.js';
+import { fromWallClockMs, getElapsedMs, toWallClockMs } from '../wallClock.js';
+import { resolveDateTime } from './dateOrder.js';
+import { describeNoteProblem, readDetails } from './details.js';
+import { readStructure } from './structure.js';
+import { readWork } from './work.js';
+
+// Instants are not negative in any time zone from this date on.
+const EARLIEST_DATE = '1970-01-03';
+
+/** Reads one row into `{ record, warning }`, or `{ error }` with the reason to skip it. */
+export function readRow(row, context) {
+  if (row.isMisaligned) return { error: 'There are more cells than headings. Check for a stray comma' };
+  const dateTime = readDateTime(row.text, context);
+  if (dateTime.error) return dateTime;
+
+  const activity = readActivity(row, context.origin);
+  const work = readWork(row, activity, context);
+  if (work.error) return work;
+  if (!work.durationSec) return { error: 'No time' };
+  if (!isInRange(work.durationSec, RANGES.durationSec)) {
+    return { error: fieldSchemas.durationSec.safeParse(work.durationSec).error.issues[0].message };
+  }
+
+  const { durationSec, distanceM } = work;
+  const workout = { ...activity, durationSec, distanceM, ...readStructure(row, work, context.origin) };
+  const session = { ...workout, ...getStart(dateTime, workout, context.origin) };
+  const { record, error } = parseRecord({
+    ...session,
+    ...readDetails(row, context.origin),
+    id: readId(row.text, context.origin) ?? context.getRowId(session),
+    recordType: 'session',
+    updatedAt: IMPORT_TIMESTAMP,
+    startedAt: toInstant(session.localDate, session.localTime),
+    source: 'import',
+  });
+  return error
+    ? { error }
+    : { record, warning: describeSplitMismatch(work) ?? describeNoteProblem(row.notes) };
+}
+
+function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
+  if (!date) return { error: 'No date' };
+  const dateTime = resolveDateTime(date, dateOrder);
+  if (!dateTime || dateTime.localDate < EARLIEST_DATE) {
+    return { error: `${quoteCell(date)} isn’t a date with a day, month and year` };
+  }
+  if (dateTime.localDate > today) return { error: 'The date is in the future' };
+  return { ...dateTime, localTime: dateTime.localTime ?? parseTimeOfDay(startTime) };
+}
+
+function readActivity({ cells, text }, origin) {
+  const findActivity = (field) => cells[field]?.map((cell) => parseActivity(cell.text)).find(Boolean);
+  const namedActivity = findActivity('activity');
+  if (namedActivity) return namedActivity;
+  // Concept2's type is always a machine or a sport. A rower's own can be a kind of row ("UT2").
+  const isOtherSport = text.activity && (origin === 'concept2' || !(text.distance || text.split));
+  return findActivity('description') ?? { type: isOtherSport ? 'other' : 'erg' };
+}
+
+// Concept2 gives the time at which a workout ended.
+function getStart(dateTime, workout, origin) {
+  if (origin !== 'concept2' || !dateTime.localTime) return dateTime;
+  return fromWallClockMs(
+    toWallClockMs(dateTime) - getElapsedMs({ ...workout, restSec: workout.restSec ?? 0 }),
+  );
+}
+
+// The ids of a rower's own spreadsheet are not unique across files, so they are ignored.
+function readId({ recordId, logId = '' }, origin) {
+  if (origin === 'bowball') return fieldSchemas.id.safeParse(recordId).data;
+  // In exponent notation (4.40E+07) a spreadsheet has dropped digits of the id.
+  const number = origin === 'concept2' && !logId.includes('e') && parseGroupedNumber(logId);
+  return Number.isSafeInteger(number) ? toConcept2Id(number) : null;
+}
+
+function describeSplitMismatch(work) {
+  if (!hasSplitMismatch(work)) return null;
+  const computedSplit = formatDuration(computeSplitSec(work.durationSec, work.distanceM));
+  return `The split is ${formatDuration(work.splitSec)}, but time and distance give ${computedSplit}, which is used`;
+}

@@ -1,0 +1,30 @@
+import { mapInChunks } from '../mapInChunks.js';
+import { createRowIdGenerator } from '../sessionIdentity.js';
+import { extractFields } from './extractFields.js';
+import { createLayout } from './layout.js';
+import { inferNotation } from './notation.js';
+import { readRow } from './readRow.js';
+import { readTable } from './readTable.js';
+
+/** Reads a Concept2 export, a Bowball export or a rower's own spreadsheet. See `readImportFile`. */
+export async function readSpreadsheet(text, { today, answers, onProgress }) {
+  const table = await readTable(text);
+  const layout = createLayout(table);
+  const rows = await mapInChunks(table.rows, (row) => extractFields(row, layout));
+  const context = {
+    ...inferNotation(rows, layout, answers),
+    origin: layout.origin,
+    today,
+    getRowId: createRowIdGenerator(),
+  };
+
+  const content = { origin: layout.origin, records: [], skipped: [], warnings: [] };
+  function collectRow(row) {
+    const { record, error, warning } = readRow(row, context);
+    if (record) content.records.push(record);
+    if (error) content.skipped.push({ row: row.rowNumber, reason: error });
+    if (warning) content.warnings.push({ row: row.rowNumber, reason: warning });
+  }
+  await mapInChunks(rows, collectRow, onProgress);
+  return content;
+}
