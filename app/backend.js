@@ -17,7 +17,8 @@ export function createBackend({ auth, functions }) {
     signOut: () => signOut(auth),
     subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && toUser(user))),
     async callFunction(name, data, { timeoutMs } = {}) {
-      const result = await httpsCallable(functions, name, { timeout: timeoutMs })(data);
+      const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+      const result = await httpsCallable(functions, name, { timeout: timeoutMs })({ timeZone, ...data });
       return result.data;
     },
   };

@@ -1,5 +1,7 @@
+import { eraseAccountData } from './erasure.js';
+import { listKeys, removeKeys } from './keyOperations.js';
 import { getAccountKeys } from './keys.js';
-import { listKeys, readAccount } from './readAccount.js';
+import { readAccount } from './readAccount.js';
 
 /**
  * Opens the stored data of `uid`. Returns its `contents` at this moment and the `storage` methods
@@ -26,18 +28,13 @@ export async function openAccountStorage({ keyValueStore, createId }, uid) {
     await keyValueStore.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
   }
 
-  async function removeKeys(keysToRemove) {
-    // The native module rejects an empty list.
-    if (keysToRemove.length > 0) await keyValueStore.multiRemove(keysToRemove);
-  }
-
   async function removeSyncedData(unsyncedIds) {
     const keptKeys = new Set([...damagedTexts.keys(), ...unsyncedIds.map((id) => keys.recordPrefix + id)]);
     const isRemovable = (key) => !keptKeys.has(key);
     const recordKeys = await listKeys(keyValueStore, keys.recordPrefix);
     // The cursor goes first: it must never cover a record that is no longer stored.
-    await removeKeys([keys.syncState, keys.serverState].filter(isRemovable));
-    await removeKeys(recordKeys.filter(isRemovable));
+    await removeKeys(keyValueStore, [keys.syncState, keys.serverState].filter(isRemovable));
+    await removeKeys(keyValueStore, recordKeys.filter(isRemovable));
   }
 
   if (damagedTexts.size > 0) {
@@ -53,7 +50,7 @@ export async function openAccountStorage({ keyValueStore, createId }, uid) {
     writeServerState: (serverState) => writeValues([[keys.serverState, serverState]]),
     writeLocalValue: (name, value) => writeValues([[keys.localValuePrefix + name, value]]),
     removeSyncedData,
-    removeAllData: async () => removeKeys(await listKeys(keyValueStore, keys.accountPrefix)),
+    removeAllData: () => eraseAccountData(keyValueStore, uid),
   };
   return { contents: { ...contents, damagedCount }, storage };
 }

@@ -8,6 +8,9 @@ export function getVersionPrefix(version) {
 
 export const CURRENT_USER_KEY = `${getVersionPrefix(FORMAT_VERSION)}currentUser`;
 
+/** The uid of a deleted account whose values are still being removed. */
+export const PENDING_ERASURE_KEY = `${getVersionPrefix(FORMAT_VERSION)}pendingErasure`;
+
 export function getAccountKeys(uid) {
   const accountPrefix = `${getVersionPrefix(FORMAT_VERSION)}${uid}:`;
   return {

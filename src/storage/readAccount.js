@@ -1,3 +1,4 @@
+import { listKeys, readTexts } from './keyOperations.js';
 import { isValidEntry, isValidServerState, isValidSyncState, parseStoredValue } from './storedValues.js';
 
 /** Reads every value of one account. `damagedTexts` maps the key of each invalid value to its text. */
@@ -11,10 +12,6 @@ export async function readAccount(keyValueStore, keys) {
     if (!addValue(contents, keys, key, text)) damagedTexts.set(key, text);
   }
   return { contents, damagedTexts, quarantinedCount: accountKeys.length - activeKeys.length };
-}
-
-export async function listKeys(keyValueStore, prefix) {
-  return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 /** Parses `text` into the part of `contents` that `key` names. Returns false if it is invalid. */
@@ -38,16 +35,4 @@ function addValue(contents, keys, key, text) {
     return contents.serverState !== undefined;
   }
   return false;
-}
-
-// `multiGet` rejects as a whole when one value cannot be read, such as a corrupt file on iOS.
-async function readTexts(keyValueStore, keys) {
-  try {
-    return await keyValueStore.multiGet(keys);
-  } catch (error) {
-    const results = await Promise.allSettled(keys.map((key) => keyValueStore.getItem(key)));
-    // If no key can be read, the storage is unavailable and the values may be intact.
-    if (results.every(({ status }) => status === 'rejected')) throw error;
-    return results.map(({ value = '' }, index) => [keys[index], value]);
-  }
 }

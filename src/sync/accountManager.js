@@ -1,4 +1,10 @@
-import { migrateStorage, readCurrentUser, removeCurrentUser, writeCurrentUser } from '#storage';
+import {
+  finishPendingErasure,
+  migrateStorage,
+  readCurrentUser,
+  removeCurrentUser,
+  writeCurrentUser,
+} from '#storage';
 import { isAccountDeletedError } from './serverConnection.js';
 import { openSyncClient } from './syncClient.js';
 import { createTaskQueue } from './taskQueue.js';
@@ -26,7 +32,7 @@ export function createAccountManager(services, listeners) {
         onRecordsChange: ifCurrent(listeners.onRecordsChange),
         onStatusChange: ifCurrent(listeners.onStatusChange),
         onLocalValueChange: ifCurrent(listeners.onLocalValueChange),
-        onAccountDeleted: () => eraseAccount(opened).catch(() => {}),
+        onAccountDeleted: () => closeDeletedAccount(opened).catch(() => {}),
       });
       opened.client = client;
       listeners.onOpen({ user, ...snapshot });
@@ -41,18 +47,14 @@ export function createAccountManager(services, listeners) {
     current = null;
     listeners.onClose(reason);
     // Data that cannot be removed stays hidden under its uid, so the sign-out goes ahead.
-    await client?.closeAndRemoveSyncedData().catch(() => {});
+    await client?.close({ isAccountDeleted: reason === 'accountDeleted' }).catch(() => {});
     await removeCurrentUser(keyValueStore).catch(() => {});
   }
 
-  // Firebase signs out last. If an earlier step is interrupted, the next sync repeats all of them.
-  function eraseAccount(opened) {
+  function closeDeletedAccount(opened) {
     return enqueueTransition(async () => {
       if (current !== opened) return;
-      current = null;
-      listeners.onClose('accountDeleted');
-      await opened.client.closeAndRemoveAllData();
-      await removeCurrentUser(keyValueStore);
+      await closeAccount('accountDeleted');
       await backend.signOut();
     });
   }
@@ -67,6 +69,7 @@ export function createAccountManager(services, listeners) {
 
   async function readCachedUser() {
     await migrateStorage(keyValueStore);
+    await finishPendingErasure(keyValueStore);
     return readCurrentUser(keyValueStore);
   }
 
@@ -108,7 +111,7 @@ export function createAccountManager(services, listeners) {
       // This error means that an earlier attempt succeeded and its reply was lost.
       if (!isAccountDeletedError(error)) throw error;
     }
-    await eraseAccount(opened);
+    await closeDeletedAccount(opened);
   }
 
   function getClient() {

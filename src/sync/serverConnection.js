@@ -14,9 +14,8 @@ export function createServerConnection({
   let serverState = storedState;
 
   async function sendRequest(name, data, timeoutMs) {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     try {
-      return await backend.callFunction(name, { ...data, uid, timeZone }, { timeoutMs });
+      return await backend.callFunction(name, { ...data, uid }, { timeoutMs });
     } catch (error) {
       if (isAccountDeletedError(error)) onAccountDeleted();
       throw error;

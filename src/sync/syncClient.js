@@ -26,9 +26,12 @@ export async function openSyncClient(services, uid, listeners) {
     listeners.onLocalValueChange({ name, value });
   }
 
-  function close(removeData) {
+  /** Removes the synced data from the phone, or all data if the account has been deleted. */
+  function close({ isAccountDeleted }) {
     scheduler.stop();
-    return writer.close(removeData);
+    return writer.close(() =>
+      isAccountDeleted ? storage.removeAllData() : storage.removeSyncedData(replica.listUnsyncedIds()),
+    );
   }
 
   const client = {
@@ -37,8 +40,7 @@ export async function openSyncClient(services, uid, listeners) {
     requestSync: scheduler.requestSync,
     clearRefusals: replica.clearRefusals,
     saveLocalValue,
-    closeAndRemoveSyncedData: () => close(() => storage.removeSyncedData(replica.listUnsyncedIds())),
-    closeAndRemoveAllData: () => close(storage.removeAllData),
+    close,
   };
   return { client, snapshot: createSnapshot(contents, replica) };
 }

@@ -7,7 +7,7 @@
  * @property {(listener: (user: User | null) => void) => () => void} subscribeToUser Reports the
  *   restored user first, which can take a minute on a stalled network. Returns the unsubscribe function.
  * @property {(name: string, data: object, options?: { timeoutMs?: number }) => Promise<object>} callFunction
- *   Sends the user's ID token as a bearer token. A timeout does not stop the function.
+ *   Adds the user's ID token and the phone's `timeZone`. A timeout does not stop the function.
  */
 
 /**

@@ -13,12 +13,13 @@ export function createMemoryServer() {
   const firestore = createMemoryFirestore();
   const callInProcess = createInProcessFunctions({
     firestore,
-    auth: { getUsers: async () => ({ users: [] }), deleteUser: async () => {} },
+    auth: { getUsers: async () => ({ users: [] }), deleteUser: async (uid) => server.deletedUids.add(uid) },
     clock: { now: () => server.time },
   });
 
   const server = {
     time: START_TIME,
+    deletedUids: new Set(),
     operationCounts: firestore.operationCounts,
     async callFunction(tokenUid, name, data) {
       server.time += 1;
