@@ -29,9 +29,10 @@ const profileSchema = createRecordSchema('profile', {
   mainGoalId: defaultToNull(fields.id),
   baseline2kSec: defaultToNull(fields.baseline2kSec),
   distanceUnit: z.enum(DISTANCE_UNITS).default('m'),
+  hasSeenTrialNotice: z.boolean().optional(),
 });
 
-const intervalSchema = z
+export const intervalSchema = z
   .strictObject({
     workSec: defaultToNull(fields.durationSec),
     workM: defaultToNull(fields.distanceM),

@@ -6,6 +6,7 @@ import { TextBox } from './TextBox.jsx';
  * A labelled text input bound to the form value `name`.
  * `normalizeText(text)` rewrites the text on blur. `onEdit()` runs after each change by the user.
  * `isUncertain` highlights a prefilled value until the user changes it.
+ * A compact field is too narrow for messages, so its parent shows them.
  */
 export function TextField({ name, label, hint, isUncertain, normalizeText, onEdit, style, ...inputProps }) {
   const { trigger } = useFormContext();
@@ -27,7 +28,7 @@ export function TextField({ name, label, hint, isUncertain, normalizeText, onEdi
   }
 
   return (
-    <FieldFrame label={label} hint={hint} style={style} {...state}>
+    <FieldFrame label={label} hint={hint} style={style} {...(!inputProps.isCompact && state)}>
       <TextBox
         ref={ref}
         aria-label={label}

@@ -1,0 +1,71 @@
+import { formatDuration, isRowingType } from '@bowball/domain';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, DurationField, NumberField } from '#shared/components';
+import { layout, spacing } from '#shared/theme';
+import { useWorkAutofill } from '../../hooks/useWorkAutofill.js';
+import { sumIntervalValues } from '../../utils/formSchema.js';
+import { formatDistanceInput } from '../../utils/formValues.js';
+import { describeMismatch, MISMATCH_TITLE } from '../../utils/mismatch.js';
+
+const WORK_FIELD_NAMES = { durationSec: 'durationSec', distanceM: 'distanceM', splitSec: 'avgSplitSec' };
+
+export function SummaryFields({ getFieldProps, distanceUnit }) {
+  const [type, intervals] = useWatch({ name: ['type', 'intervals'] });
+  const { work, handleEdit } = useWorkAutofill(WORK_FIELD_NAMES, { durationUnit: 'minutes', distanceUnit });
+  const rowTotals = sumIntervalValues(intervals);
+  const isRowing = isRowingType(type);
+  const mismatch = isRowing && describeMismatch(work, distanceUnit);
+
+  return (
+    <View style={styles.fields}>
+      <View style={layout.columns}>
+        <DurationField
+          {...getFieldProps('durationSec')}
+          {...(rowTotals.durationSec && { placeholder: formatDuration(rowTotals.durationSec) })}
+          label="Time"
+          bareUnit="minutes"
+          onEdit={() => handleEdit('durationSec')}
+          style={layout.fill}
+        />
+        <NumberField
+          {...getFieldProps('distanceM')}
+          {...(rowTotals.distanceM && {
+            placeholder: formatDistanceInput(rowTotals.distanceM, distanceUnit),
+          })}
+          label={`Distance (${distanceUnit})`}
+          onEdit={() => handleEdit('distanceM')}
+          style={layout.fill}
+        />
+      </View>
+      {isRowing && (
+        <View style={layout.columns}>
+          <DurationField
+            {...getFieldProps('avgSplitSec')}
+            label="Split /500 m"
+            onEdit={() => handleEdit('splitSec')}
+            style={layout.fill}
+          />
+          <NumberField
+            {...getFieldProps('avgRateSpm')}
+            label="Rate (spm)"
+            inputMode="numeric"
+            style={layout.fill}
+          />
+        </View>
+      )}
+      {mismatch ? (
+        <Banner tone="warning" title={MISMATCH_TITLE} message={mismatch} />
+      ) : (
+        <AppText variant="footnote">
+          Type 7.20.0 for 7:20.0, or 45 for 45 minutes.
+          {isRowing && ' Any two of time, distance and split fill in the third.'}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});

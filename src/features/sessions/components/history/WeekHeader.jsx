@@ -1,0 +1,28 @@
+import { formatDistance, sumVolume } from '@bowball/domain';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '#shared/components';
+import { useToday } from '#shared/hooks';
+import { selectDistanceUnit } from '#shared/state';
+import { layout, spacing } from '#shared/theme';
+import { formatWeek, joinDetails } from '#shared/utils';
+
+export function WeekHeader({ weekStart, sessions }) {
+  const today = useToday();
+  const distanceUnit = useSelector(selectDistanceUnit);
+  const { metres, minutes } = sumVolume(sessions);
+  return (
+    <View style={[layout.wrap, styles.header]}>
+      <AppText role="heading" variant="caption">
+        {formatWeek(weekStart, today)}
+      </AppText>
+      <AppText variant="chartLabel">
+        {joinDetails(metres && formatDistance(metres, distanceUnit), `${minutes} min`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

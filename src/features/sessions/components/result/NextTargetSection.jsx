@@ -1,0 +1,13 @@
+import { TargetCard } from '#features/targets';
+import { Section } from '#shared/components';
+import { listWorkoutKeys } from '../../utils/workout.js';
+
+export function NextTargetSection({ session }) {
+  const [pieceKey] = listWorkoutKeys(session);
+  if (!pieceKey) return null;
+  return (
+    <Section title="Next time">
+      <TargetCard pieceKey={pieceKey} />
+    </Section>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  formatDuration,
+  formatShortDuration,
+  METRES_PER_KILOMETRE,
+  parseDistance,
+  parseDuration,
+  parsePieceKey,
+  toLocalDate,
+  toLocalTime,
+} from '@bowball/domain';
+import { inferPieceKey } from './workout.js';
+
+function toText(value, format = String) {
+  return value ? format(value) : '';
+}
+
+/** A distance as the number that its form field holds. */
+export function formatDistanceInput(distanceM, distanceUnit) {
+  return String(distanceUnit === 'km' ? distanceM / METRES_PER_KILOMETRE : distanceM);
+}
+
+/** Fills in what `draft` leaves open. A session today starts at `now`; on another day, its time is unknown. */
+export function applyDraftDefaults(draft, now) {
+  const today = toLocalDate(now);
+  const localDate = draft.localDate ?? today;
+  const start = localDate === today ? { localTime: toLocalTime(now), startedAt: now } : { localTime: null };
+  return { type: 'erg', structure: 'splits', intervals: [], ...start, ...draft, localDate };
+}
+
+export function toIntervalValues(interval) {
+  return {
+    workSec: toText(interval.workSec, formatDuration),
+    workM: toText(interval.workM),
+    splitSec: toText(interval.splitSec, formatDuration),
+    rateSpm: toText(interval.rateSpm),
+    restSec: toText(interval.restSec, formatShortDuration),
+    heartRateBpm: interval.heartRateBpm ?? null,
+  };
+}
+
+export function toFormValues(session, distanceUnit) {
+  return {
+    type: session.type,
+    localDate: session.localDate,
+    localTime: session.localTime,
+    durationSec: toText(session.durationSec, formatDuration),
+    distanceM: toText(session.distanceM, (distanceM) => formatDistanceInput(distanceM, distanceUnit)),
+    avgSplitSec: toText(session.avgSplitSec, formatDuration),
+    avgRateSpm: toText(session.avgRateSpm),
+    rpe: session.rpe ?? null,
+    isRpeEstimated: session.isRpeEstimated ?? false,
+    structure: session.structure,
+    intervals: session.intervals.map(toIntervalValues),
+    restM: toText(session.restM),
+    heartRateBpm: toText(session.heartRateBpm),
+    dragFactor: toText(session.dragFactor),
+    notes: session.notes ?? '',
+  };
+}
+
+/** A new row repeats the set length and the rest of the row before it, without its results. */
+export function createNextIntervalValues(previousValues = toIntervalValues({})) {
+  const durationSec = parseDuration(previousValues.workSec).value;
+  const distanceM = parseDistance(previousValues.workM).value;
+  const piece = durationSec || distanceM ? parsePieceKey(inferPieceKey({ durationSec, distanceM })) : {};
+  const values = toIntervalValues({ workSec: piece.durationSec, workM: piece.distanceM });
+  return { ...values, restSec: previousValues.restSec };
+}

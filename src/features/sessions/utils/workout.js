@@ -1,0 +1,86 @@
+// A workout is what the rower set out to do (8 × 500 m); a session is one result of it.
+import {
+  compareSessions,
+  formatPieceKey,
+  listStandardKeys,
+  parsePieceKey,
+  SECONDS_PER_MINUTE,
+  toPieceKey,
+} from '@bowball/domain';
+import { MACHINE_LABELS, SESSION_TYPE_LABELS } from '#shared/copy';
+import { formatCount } from '#shared/utils';
+
+const ROUND_DISTANCE_M = 50;
+const PRESET_DISTANCE_M = 1000;
+const ROUND_DURATION_SEC = 5;
+
+/** A record does not say whether time or distance was set on the monitor, so the rounder one is used. */
+export function inferPieceKey({ durationSec, distanceM }) {
+  if (!durationSec || !distanceM) return toPieceKey({ durationSec, distanceM });
+  const [standardKey] = listStandardKeys({ durationSec, distanceM });
+  if (standardKey) return standardKey;
+
+  const isWholeMinutes = durationSec % SECONDS_PER_MINUTE === 0 && distanceM % PRESET_DISTANCE_M !== 0;
+  const isRoundSeconds = durationSec % ROUND_DURATION_SEC === 0 && distanceM % ROUND_DISTANCE_M !== 0;
+  return toPieceKey(isWholeMinutes || isRoundSeconds ? { durationSec } : { distanceM });
+}
+
+function areAllEqual(values) {
+  return values.every((value) => value !== null && value === values[0]);
+}
+
+/** The piece key of each interval, or the single key of a continuous session. */
+export function listWorkoutKeys(session) {
+  if (session.structure === 'splits') return [inferPieceKey(session)];
+  const { intervals } = session;
+  const hasFixedDistance = areAllEqual(intervals.map((interval) => interval.workM));
+  const hasFixedDuration = areAllEqual(intervals.map((interval) => interval.workSec));
+  return intervals.map(({ workSec: durationSec, workM: distanceM }) => {
+    if (hasFixedDistance === hasFixedDuration) return inferPieceKey({ durationSec, distanceM });
+    return toPieceKey(hasFixedDistance ? { distanceM } : { durationSec });
+  });
+}
+
+/** "2000 m", "30 min", "8 × 500 m" or "5 intervals". */
+export function formatWorkout(session, distanceUnit) {
+  const workoutKeys = listWorkoutKeys(session);
+  if (workoutKeys.length === 0) return 'Intervals';
+  if (!areAllEqual(workoutKeys)) return formatCount(workoutKeys.length, 'interval');
+  const pieceName = formatPieceKey(workoutKeys[0], distanceUnit);
+  return session.structure === 'intervals' ? `${workoutKeys.length} × ${pieceName}` : pieceName;
+}
+
+export function formatSessionType({ type, machine }) {
+  return MACHINE_LABELS[machine] ?? SESSION_TYPE_LABELS[type];
+}
+
+function getWorkoutSignature(session) {
+  const firstRestSec = session.structure === 'intervals' ? session.intervals[0]?.restSec : null;
+  return [session.type, session.machine, firstRestSec, ...listWorkoutKeys(session)].join();
+}
+
+/** The latest earlier session of the same workout. `sessions` is sorted newest first. */
+export function findPreviousAttempt(session, sessions) {
+  if (listWorkoutKeys(session).length === 0) return undefined;
+  const signature = getWorkoutSignature(session);
+  return sessions.find(
+    (other) =>
+      other.avgSplitSec !== null &&
+      compareSessions(other, session) < 0 &&
+      getWorkoutSignature(other) === signature,
+  );
+}
+
+/** A draft of the same workout, without the results. */
+export function createRepeatDraft(session) {
+  const { type, machine, structure, dragFactor } = session;
+  const pieces = listWorkoutKeys(session).map(parsePieceKey);
+  if (structure === 'splits') return { type, machine, dragFactor, ...pieces[0] };
+
+  const intervals = pieces.map(({ durationSec, distanceM }, index) => ({
+    workSec: durationSec,
+    workM: distanceM,
+    restSec: session.intervals[index].restSec,
+  }));
+  return { type, machine, dragFactor, structure, intervals };
+}
