@@ -16,13 +16,13 @@ const IMAGES = [
 ];
 
 function createSvg({ sizePx, logoScale, tintColor }) {
-  const { viewBoxSize, ball, hullPath, finishLinePath } = LOGO_SHAPES;
+  const { viewBoxSize, ball, hullPath, waterPath } = LOGO_SHAPES;
   const canvasSize = viewBoxSize / logoScale;
   const origin = (viewBoxSize - canvasSize) / 2;
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}"
          viewBox="${origin} ${origin} ${canvasSize} ${canvasSize}" fill="${tintColor ?? colors.text}">
-      <path d="${finishLinePath}" fill="${tintColor ?? colors.personalBest}" />
+      <path d="${waterPath}" fill="${tintColor ?? colors.personalBest}" />
       <path d="${hullPath}" />
       <circle cx="${ball.cx}" cy="${ball.cy}" r="${ball.r}" />
     </svg>`;

@@ -1,7 +1,7 @@
-/** A racing boat's bow from above, with its bow ball over the finish line. Shapes are filled. */
+/** A racing boat's bow from the side, with its bow ball, above the water. Shapes are filled. */
 export const LOGO_SHAPES = {
   viewBoxSize: 100,
-  ball: { cx: 50, cy: 17, r: 11 },
-  hullPath: 'M47.5 32h5C60 49 66 70 68 94H57L50 66 43 94H32C34 70 40 49 47.5 32Z',
-  finishLinePath: 'M10 15h22v4H10zM68 15h22v4H68z',
+  ball: { cx: 84, cy: 36, r: 11 },
+  hullPath: 'M5 27L70 33.5V39C56 51 33 58 5 59Z',
+  waterPath: 'M8 66h56a3 3 0 0 1 0 6H8a3 3 0 0 1 0-6zM76 66h16a3 3 0 0 1 0 6H76a3 3 0 0 1 0-6z',
 };
