@@ -1,0 +1,46 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
+import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { useReminderScheduler } from '#features/reminders';
+import { ConfirmProvider } from '#shared/components';
+import { ServicesContext } from '#shared/services';
+import { surfaces } from '#shared/theme';
+import { ErrorBoundary } from './ErrorBoundary.jsx';
+import { RootNavigator } from './navigation/RootNavigator.jsx';
+import { createAppStore } from './store.js';
+
+/** `services` comes from the entry point; src/shared/services has the interfaces. */
+export function App({ services }) {
+  const [store] = useState(() => createAppStore(services));
+  const [areFontsLoaded, fontError] = useFonts({ IBMPlexMono_500Medium, IBMPlexMono_600SemiBold });
+
+  return (
+    <GestureHandlerRootView style={surfaces.page}>
+      <StatusBar style="light" />
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ErrorBoundary>
+                <ConfirmProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</ConfirmProvider>
+                <ReminderScheduler />
+              </ErrorBoundary>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </StoreProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}
+
+// A component of its own, because the hook renders again whenever a session changes.
+function ReminderScheduler() {
+  useReminderScheduler();
+  return null;
+}
