@@ -8,9 +8,12 @@ import { isRowingType } from './sessions.js';
 const MIN_PIECE_M = 100;
 // Without a unit, `5r` is five minutes of rest and `90r` is ninety seconds.
 export const MAX_BARE_REST_MIN = 10;
+// Above these, `/250` and `250m rest` are more likely metres, which an interval's rest cannot hold.
+const MAX_BARE_REST_SEC = 240;
+const MAX_REST_SEC = 3600;
 
 const TIME = String.raw`(?:\d*:\d{2}|\d+(?:'|min)\d{2}"?|\d+(?:\.\d+)?) ?(?:'|"|minutes?|mins?|m|seconds?|secs?|s)?`;
-const REST_MARKER = '(?:rest|recovery|rec|off|ri|r)';
+const REST_MARKER = '(?:rest|recovery|rec|off|light|paddle|ri|r)';
 const REST_PATTERNS = [
   new RegExp(String.raw`^(.*?)(?<![\d:.])(${TIME}) ?${REST_MARKER}$`),
   new RegExp(String.raw`^(.*?)${REST_MARKER}(?:: | )?(${TIME})$`),
@@ -70,7 +73,8 @@ function extractRest(notation) {
   const [, workText, restText] = match;
   const bareUnit = Number(restText) > MAX_BARE_REST_MIN ? 'seconds' : 'minutes';
   const { value } = parseDuration(restText, { bareUnit });
-  return { workText: trimPunctuation(workText), restSec: value <= RANGES.durationSec.max ? value : null };
+  const isTime = value <= (bareUnit === 'seconds' ? MAX_BARE_REST_SEC : MAX_REST_SEC);
+  return { workText: trimPunctuation(workText.replace(/-$/, '')), restSec: isTime ? value : null };
 }
 
 function extractCount(workText) {
@@ -110,6 +114,7 @@ function parseTimedWork(text) {
   return isInRange(durationSec, RANGES.durationSec) ? { workSec: durationSec, workM: null } : null;
 }
 
+// A hyphen directly after a number stays, so that the boat class `4-` is not four minutes.
 function trimPunctuation(text) {
   return text.replace(/^[ ,;(]+|(?:[ ,;/().@]| -)+$/g, '');
 }
