@@ -93,13 +93,14 @@ const resolvedWorkSchema = z.object({
 });
 
 function applyResolvedWork(values) {
-  const { durationSec, distanceM, splitSec } = resolveWork(values);
-  return { ...values, durationSec, distanceM, avgSplitSec: isRowingType(values.type) ? splitSec : null };
+  const { durationSec, distanceM } = resolveWork(values);
+  const avgSplitSec = isRowingType(values.type) ? completeWork({ durationSec, distanceM }).splitSec : null;
+  return { ...values, durationSec, distanceM, avgSplitSec, typedSplitSec: values.avgSplitSec };
 }
 
 /**
- * Parses the form's text into session fields. `avgSplitSec` stays as typed, so that the caller can
- * warn of a mismatch. `initialSession` is the session or draft that the form opened with.
+ * Parses the form's text into session fields, plus `typedSplitSec` for the mismatch warning.
+ * `initialSession` is the session or draft that the form opened with.
  */
 export function createSessionFormSchema({ initialSession, distanceUnit, clock }) {
   function applyStartInstant(values, context) {

@@ -30,8 +30,8 @@ export function SessionForm({ title, draft = {}, uncertainFields = [], header })
   const [openedAt] = useState(clock.now);
   const initialSession = applyDraftDefaults(draft, openedAt);
 
-  async function saveSession(fields) {
-    const mismatch = describeMismatch({ ...fields, splitSec: fields.avgSplitSec }, distanceUnit);
+  async function saveSession({ typedSplitSec, ...fields }) {
+    const mismatch = describeMismatch({ ...fields, splitSec: typedSplitSec }, distanceUnit);
     if (mismatch && !(await confirm(createMismatchPrompt(mismatch)))) return false;
     return dispatch(saveRecord({ ...initialSession, ...fields, recordType: 'session' }));
   }
