@@ -1,0 +1,42 @@
+import { FREE_SCANS_PER_WEEK } from '@bowball/domain';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText, Banner, Button, Card } from '#shared/components';
+import { SAVE_FAILED_MESSAGE } from '#shared/copy';
+import { useAsyncAction } from '#shared/hooks';
+import { saveRecord, selectAccount, selectProfile } from '#shared/state';
+import { colors, layout } from '#shared/theme';
+import { useTier } from '../hooks/useTier.js';
+
+/** Shown until dismissed. The profile records that, so the rower's other phones do not repeat it. */
+export function TrialEndedNotice() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const tier = useTier();
+  const hasNeverSubscribed = useSelector((state) => selectAccount(state)?.entitlement === null);
+  const profile = useSelector(selectProfile);
+  const dismissal = useAsyncAction(() => dispatch(saveRecord({ ...profile, hasSeenTrialNotice: true })));
+  if (tier !== 'free' || !hasNeverSubscribed || profile.hasSeenTrialNotice) return null;
+
+  function openPaywall() {
+    dismissal.run();
+    navigation.navigate('Paywall');
+  }
+
+  return (
+    <Card tintColor={colors.personalBest}>
+      <AppText role="heading" variant="strong">
+        Your Pro trial has ended
+      </AppText>
+      <AppText variant="supporting">
+        {`You weren't charged. You keep your whole log, with ${FREE_SCANS_PER_WEEK} scans a week.`}
+      </AppText>
+      {dismissal.error && <Banner tone="error" message={SAVE_FAILED_MESSAGE} />}
+      <View style={layout.row}>
+        <Button label="See Pro" variant="secondary" isCompact onPress={openPaywall} style={layout.fill} />
+        <Button label="Got it" variant="secondary" isCompact onPress={dismissal.run} style={layout.fill} />
+      </View>
+    </Card>
+  );
+}
