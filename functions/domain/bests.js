@@ -12,36 +12,24 @@ export function computeBests(sessions) {
   const bestByKey = {};
   const pbKeysBySessionId = {};
 
-  for (const [pieceKey, pieces] of Object.entries(groupStandardPieces(sessions))) {
-    attemptsByKey[pieceKey] = markPersonalBests(pieces);
-    const personalBests = attemptsByKey[pieceKey].filter((attempt) => attempt.isPb);
-    bestByKey[pieceKey] = personalBests.at(-1);
-    for (const sessionId of new Set(personalBests.map((attempt) => attempt.session.id))) {
-      (pbKeysBySessionId[sessionId] ??= []).push(pieceKey);
+  function addAttempt(pieceKey, { session, durationSec, distanceM, splitSec }) {
+    const best = bestByKey[pieceKey];
+    const isPb = !best || isBetterResult({ durationSec, distanceM }, best);
+    const attempt = { session, durationSec, distanceM, splitSec, isPb };
+    (attemptsByKey[pieceKey] ??= []).push(attempt);
+    if (!isPb) return;
+
+    bestByKey[pieceKey] = attempt;
+    const pbKeys = (pbKeysBySessionId[session.id] ??= []);
+    if (!pbKeys.includes(pieceKey)) pbKeys.push(pieceKey);
+  }
+
+  for (const session of [...sessions].sort(compareSessions)) {
+    for (const piece of listPieces(session)) {
+      for (const pieceKey of listStandardKeys(piece)) addAttempt(pieceKey, piece);
     }
   }
   return { attemptsByKey, bestByKey, pbKeysBySessionId };
-}
-
-function groupStandardPieces(sessions) {
-  const piecesByKey = {};
-  for (const session of sessions) {
-    for (const piece of listPieces(session)) {
-      for (const pieceKey of listStandardKeys(piece)) (piecesByKey[pieceKey] ??= []).push(piece);
-    }
-  }
-  return piecesByKey;
-}
-
-function markPersonalBests(pieces) {
-  let best = null;
-  return pieces
-    .sort((first, second) => compareSessions(first.session, second.session))
-    .map((piece) => {
-      const isPb = best === null || isBetterResult(piece, best);
-      if (isPb) best = piece;
-      return { ...piece, isPb };
-    });
 }
 
 // Pieces of one key share either distance or duration, so only the other figure can differ.

@@ -6,8 +6,15 @@ import { computeSplitSec } from './split.js';
 const STANDARD_DISTANCES_M = [500, 1000, 2000, 5000, 6000, 10_000, 21_097];
 const STANDARD_DURATIONS_SEC = [60, 240, 1800, 3600];
 
-export const DISTANCE_PIECE_KEYS = STANDARD_DISTANCES_M.map((distanceM) => toPieceKey({ distanceM }));
-export const TIME_PIECE_KEYS = STANDARD_DURATIONS_SEC.map((durationSec) => toPieceKey({ durationSec }));
+const KEY_BY_DISTANCE_M = new Map(
+  STANDARD_DISTANCES_M.map((distanceM) => [distanceM, toPieceKey({ distanceM })]),
+);
+const KEY_BY_DURATION_SEC = new Map(
+  STANDARD_DURATIONS_SEC.map((durationSec) => [durationSec, toPieceKey({ durationSec })]),
+);
+
+export const DISTANCE_PIECE_KEYS = [...KEY_BY_DISTANCE_M.values()];
+export const TIME_PIECE_KEYS = [...KEY_BY_DURATION_SEC.values()];
 export const STANDARD_PIECE_KEYS = [...DISTANCE_PIECE_KEYS, ...TIME_PIECE_KEYS];
 
 /** A piece key names a fixed distance (`dist:2000`) or a fixed time (`time:1800`). */
@@ -57,8 +64,5 @@ export function listPieces(session) {
 
 /** A piece can match two keys: 1000 m in exactly 4:00.0 is also a 4-minute result. */
 export function listStandardKeys({ durationSec, distanceM }) {
-  const pieceKeys = [];
-  if (STANDARD_DISTANCES_M.includes(distanceM)) pieceKeys.push(toPieceKey({ distanceM }));
-  if (STANDARD_DURATIONS_SEC.includes(durationSec)) pieceKeys.push(toPieceKey({ durationSec }));
-  return pieceKeys;
+  return [KEY_BY_DISTANCE_M.get(distanceM), KEY_BY_DURATION_SEC.get(durationSec)].filter(Boolean);
 }
