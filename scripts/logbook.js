@@ -1,7 +1,8 @@
 // Imports files in turn into one empty in-memory log with the app's importer, and prints the result.
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { computeBests, parsePieceKey, STANDARD_PIECE_KEYS, toLocalDate } from '@bowball/domain';
+import { computeBests, getResultField, STANDARD_PIECE_KEYS, toLocalDate } from '@bowball/domain';
+import { filterSessions } from '../src/features/transfer/utils/describeRecords.js';
 import { planImport } from '../src/features/transfer/utils/merge/planImport.js';
 import { readImportFile } from '../src/features/transfer/utils/readImportFile.js';
 
@@ -34,11 +35,8 @@ function describeFlags(question) {
 
 function getBestValues(sessions) {
   const { bestByKey } = computeBests(sessions);
-  const entries = STANDARD_PIECE_KEYS.filter((pieceKey) => bestByKey[pieceKey]).map((pieceKey) => {
-    const { durationSec, distanceM } = bestByKey[pieceKey];
-    return [pieceKey, parsePieceKey(pieceKey).distanceM ? durationSec : distanceM];
-  });
-  return Object.fromEntries(entries);
+  const pieceKeys = STANDARD_PIECE_KEYS.filter((pieceKey) => bestByKey[pieceKey]);
+  return Object.fromEntries(pieceKeys.map((key) => [key, bestByKey[key][getResultField(key)]]));
 }
 
 async function printLogbook() {
@@ -50,7 +48,7 @@ async function printLogbook() {
   const files = [];
   for (const path of paths) files.push(await readLogbookFile(path, answers));
   const { records, duplicateCount } = await planImport(files, []);
-  const sessions = records.filter((record) => record.recordType === 'session');
+  const sessions = filterSessions(records);
   const skipped = files.flatMap((file) => file.skipped);
   const output = { sessions, skipped, duplicates: duplicateCount, bests: getBestValues(sessions) };
   console.log(JSON.stringify(output, (key, value) => (OMITTED_FIELDS.includes(key) ? undefined : value), 2));

@@ -11,10 +11,10 @@ import { readSpreadsheet } from './spreadsheet/readSpreadsheet.js';
  * - `skipped` and `warnings`: `{ row, reason }` for rows left out, and for kept rows to check.
  * - `error` when the whole file is rejected, with `question` if an answer would resolve it.
  */
-export async function readImportFile({ name, size = 0, readText }, { today, answers = {}, onProgress }) {
+export async function readImportFile({ name, size, readText }, { today, answers = {}, onProgress }) {
   const emptyResult = { name, origin: null, records: [], skipped: [], warnings: [] };
   try {
-    assertFileSize(size);
+    assertFileSize(size ?? 0);
     const text = await readText();
     // Some document providers report no size.
     assertFileSize(text.length);

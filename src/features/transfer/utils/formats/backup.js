@@ -8,7 +8,7 @@ const BACKUP_FORMAT = 'bowball-backup';
 const BACKUP_VERSION = 1;
 // These fields describe one account's copy of a record, not the record's content.
 const BOOKKEEPING_FIELDS = ['updatedAt', 'importedAt'];
-const DAMAGED_BACKUP_ERROR = 'This file isn’t a Bowball backup, or it is damaged.';
+const DAMAGED_BACKUP_ERROR = "This file isn't a Bowball backup, or it is damaged.";
 
 const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
@@ -16,15 +16,12 @@ const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version
  * The text of a JSON backup of the live `records`. The tier is account state held by the server and
  * is no record, so a backup can neither carry nor restore it.
  */
-export async function formatBackup(records, { exportedAt }) {
+export async function formatBackup(records, { exportedOn }) {
   return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    exportedAt: new Date(exportedAt).toISOString(),
-    records: await mapInChunks(
-      records.filter((record) => !isTombstone(record)),
-      getRecordContent,
-    ),
+    exportedOn,
+    records: await mapInChunks(records, getRecordContent),
   });
 }
 

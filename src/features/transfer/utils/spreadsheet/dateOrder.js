@@ -38,7 +38,8 @@ export function resolveDateTime(text, dateOrder) {
   const [dayFirstLabel, monthFirstLabel] = [dayFirst, monthFirst].map(formatLongDate);
   throw new AmbiguityError({
     key: 'dateOrder',
-    text: `Day and month can’t be told apart. Is the date ${quoteCell(text)} ${dayFirstLabel} or ${monthFirstLabel}?`,
+    title: 'Which date is right?',
+    text: `Day and month can't be told apart. Is the date ${quoteCell(text)} ${dayFirstLabel} or ${monthFirstLabel}?`,
     options: [
       { value: 'dayFirst', label: dayFirstLabel },
       { value: 'monthFirst', label: monthFirstLabel },

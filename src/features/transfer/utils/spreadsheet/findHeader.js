@@ -30,5 +30,5 @@ function describeMissingHeader(foundFields) {
   const requirement = 'headings for a date and two of time, distance and split';
   return foundFields.length > 1
     ? `This file needs ${requirement}. It has only ${foundFields.join(' and ')}.`
-    : `This isn’t a training log. It needs ${requirement}, and must be saved as CSV (UTF-8).`;
+    : `This isn't a training log. It needs ${requirement}, and must be saved as CSV (UTF-8).`;
 }

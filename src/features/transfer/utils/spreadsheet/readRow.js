@@ -58,7 +58,7 @@ function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
   if (!date) return { error: 'No date' };
   const dateTime = resolveDateTime(date, dateOrder);
   if (!dateTime || dateTime.localDate < EARLIEST_DATE) {
-    return { error: `${quoteCell(date)} isn’t a date with a day, month and year` };
+    return { error: `${quoteCell(date)} isn't a date with a day, month and year` };
   }
   if (dateTime.localDate > today) return { error: 'The date is in the future' };
   return { ...dateTime, localTime: dateTime.localTime ?? parseTimeOfDay(startTime) };

@@ -61,5 +61,5 @@ function assertClosedQuotes(data, errors, firstRowIndex) {
   const error = errors.find(({ row }) => data[row]?.some((cell) => cell.trim().includes('\n')));
   if (!error) return;
   const rowNumber = firstRowIndex + error.row + 1;
-  throw new ImportError(`Row ${rowNumber} opens a quote mark (") and doesn’t close it. Fix that row first.`);
+  throw new ImportError(`Row ${rowNumber} opens a quote mark (") and doesn't close it. Fix that row first.`);
 }

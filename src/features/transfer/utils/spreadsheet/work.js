@@ -51,6 +51,7 @@ function createNotationQuestion(text) {
   const decimalLabel = formatShortDuration(listDurations(text, ['minutes'])[0]);
   return {
     key: 'timeNotation',
+    title: 'Which time is right?',
     text: `Does the time ${quoteCell(text)} mean ${clockLabel}, or is it a decimal (${decimalLabel})?`,
     options: [
       { value: 'clock', label: clockLabel },
@@ -61,9 +62,9 @@ function createNotationQuestion(text) {
 
 function readFigures({ cells, text }, { type, machine }, context) {
   const distanceM = text.distance ? parseDistanceCell(text.distance, cells.distance[0].column.unit) : 0;
-  if (distanceM === null) return { error: `Can’t read the distance ${quoteCell(text.distance)}` };
+  if (distanceM === null) return { error: `Can't read the distance ${quoteCell(text.distance)}` };
   const durations = listCellDurations(cells.time, context);
-  if (text.time && durations.length === 0) return { error: `Can’t read the time ${quoteCell(text.time)}` };
+  if (text.time && durations.length === 0) return { error: `Can't read the time ${quoteCell(text.time)}` };
 
   // Other sports give their pace per kilometre or per mile.
   const hasSplit = isRowingType(type) || machine === 'ski';
@@ -75,7 +76,7 @@ function readFigures({ cells, text }, { type, machine }, context) {
   if (context.origin === 'concept2' || (work.durationSec && work.distanceM)) return work;
 
   const isSplitInvalid = hasSplit && text.split && splits[0] !== 0 && !splitSec;
-  return isSplitInvalid ? { error: `${quoteCell(text.split)} isn’t a split per 500 m` } : completeWork(work);
+  return isSplitInvalid ? { error: `${quoteCell(text.split)} isn't a split per 500 m` } : completeWork(work);
 }
 
 /** The readings of the first readable cell. */

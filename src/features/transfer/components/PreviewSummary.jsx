@@ -1,0 +1,53 @@
+import { formatNumber } from '@bowball/domain';
+import { View } from 'react-native';
+import { FigureTiles, ListCard, ListRow } from '#shared/components';
+import { layout } from '#shared/theme';
+import { formatCount } from '#shared/utils';
+import { describeDateRange, describeRecordCounts, filterSessions } from '../utils/describeRecords.js';
+
+export function PreviewSummary({ files, records, duplicateCount }) {
+  const sessions = filterSessions(records);
+  const readFiles = files.filter((file) => !file.error);
+  const fileLabel = `From ${readFiles.length === 1 ? readFiles[0].name : formatCount(readFiles.length, 'file')}`;
+  const otherRecordCounts = describeRecordCounts(records.filter((record) => record.recordType !== 'session'));
+  const figures = [
+    { label: 'New sessions', value: formatNumber(sessions.length) },
+    { label: 'Duplicates', value: formatNumber(duplicateCount) },
+  ];
+  const skippedCount = files.reduce((total, file) => total + file.skipped.length, 0);
+
+  return (
+    <View style={layout.stack}>
+      <FigureTiles figures={figures} />
+      <ListCard>
+        <ListRow
+          icon="calendar"
+          title={describeDateRange(sessions) || 'No new sessions'}
+          subtitle={fileLabel}
+        />
+        {otherRecordCounts ? <ListRow icon="goal" title={otherRecordCounts} /> : null}
+        {duplicateCount > 0 && (
+          <ListRow
+            icon="copy"
+            title="Duplicates are left out"
+            subtitle="What is already in your log stays as it is."
+          />
+        )}
+        {skippedCount > 0 && (
+          <ListRow
+            icon="alert"
+            title={`${formatCount(skippedCount, 'row')} skipped`}
+            subtitle="The reasons are listed below."
+          />
+        )}
+        {sessions.some((session) => session.isRpeEstimated) && (
+          <ListRow
+            icon="info"
+            title="Effort is estimated"
+            subtitle="From your pace against your best at the time. You can change it in any session."
+          />
+        )}
+      </ListCard>
+    </View>
+  );
+}

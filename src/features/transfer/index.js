@@ -1,0 +1,3 @@
+export { TransferSection } from './components/TransferSection.jsx';
+export { ExportScreen } from './screens/ExportScreen.jsx';
+export { ImportScreen } from './screens/ImportScreen.jsx';
