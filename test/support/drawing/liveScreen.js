@@ -1,6 +1,7 @@
 import { createLcdLines, createLcdScene, createLcdText, drawMonitor } from './monitor.js';
 import {
   formatIntensity,
+  formatMonitorTime,
   formatWholeSeconds,
   getIntensityLabel,
   getRateLabel,
@@ -42,7 +43,9 @@ function createProjection({ machine, durationSec, distanceM, avgSplitSec }, coun
 export function createLiveScene(workout, { unit = 'pace', countdown = null } = {}) {
   const { machine, avgSplitSec } = workout;
   const unitLabel = getIntensityLabel(machine, unit);
-  const time = [formatWholeSeconds(countdown === 'time' ? 0 : workout.durationSec), []];
+  // A distance piece ends with its time to the tenth.
+  const formatTime = countdown === 'distance' ? formatMonitorTime : formatWholeSeconds;
+  const time = [formatTime(countdown === 'time' ? 0 : workout.durationSec), []];
   const distance = [countdown === 'distance' ? 0 : workout.distanceM, ['m']];
   const [topTotal, lowerTotal] = countdown === 'distance' ? [distance, time] : [time, distance];
   const momentary = formatIntensity(avgSplitSec * MOMENTARY_SLOWDOWN, unit).replace(/\.\d$/, '');

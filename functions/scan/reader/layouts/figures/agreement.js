@@ -4,9 +4,10 @@ import { mapValues } from '../../../readings.js';
 // A BikeErg's split is for 1000 m.
 const SPLIT_LENGTH_FACTORS = { row: 1, ski: 1, bike: 2 };
 
-/** True when the three readings agree to within the rounding of their last printed digits. */
+/** True when all three readings are printed, and agree to within the rounding of their last digits. */
 export function isConsistent({ time, distance, pace }, machine) {
-  if (!time || !distance || !pace) return false;
+  const isPrinted = (reading) => reading?.resolution !== undefined;
+  if (![time, distance, pace].every(isPrinted)) return false;
   const splitDistanceM = SPLIT_DISTANCE_M * SPLIT_LENGTH_FACTORS[machine];
   const fastestSec =
     (splitDistanceM * (time.value - time.resolution)) / (distance.value + distance.resolution);

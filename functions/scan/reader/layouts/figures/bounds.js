@@ -27,11 +27,13 @@ export function getUnion(items) {
   };
 }
 
+export function sortFromLeft(items) {
+  return items.toSorted((first, second) => first.left - second.left);
+}
+
 /** Lists the `items` to the right of `origin` on its line, nearest first. */
 export function listFollowing(origin, items) {
-  return items
-    .filter((item) => item.left > origin.left && isSameLine(origin, item))
-    .sort((first, second) => first.left - second.left);
+  return sortFromLeft(items.filter((item) => item.left > origin.left && isSameLine(origin, item)));
 }
 
 /** Puts each item, in order, into the first group for which `belongsTo(group, item)` holds, or a new one. */

@@ -49,9 +49,11 @@ function splitAtGaps(box) {
   );
 }
 
-/** Replaces letters that the recogniser confuses with a zero. The length of `text` does not change. */
-function restoreZeros(text) {
-  return text.replace(/(?<=\d[:.,]?)o+(?![a-ln-z])|^o(?=$|m$|:)/gi, (letters) => '0'.repeat(letters.length));
+/** Corrects the recogniser's confusion of the letter O and zero. The length of `text` does not change. */
+function correctZeros(text) {
+  return text
+    .replace(/(?<=\d[:.,]?)o+(?![a-ln-z])|^o(?=$|m$|:)/gi, (letters) => '0'.repeat(letters.length))
+    .replace(/0(?=ct)/gi, 'o');
 }
 
 function createToken(match, run, box) {
@@ -72,7 +74,7 @@ function createToken(match, run, box) {
 export function listTokens(textBoxes) {
   return textBoxes.flatMap((box) =>
     splitAtGaps(box).flatMap((run) => {
-      const text = restoreZeros(joinText(run));
+      const text = correctZeros(joinText(run));
       return [...text.matchAll(TOKEN_PATTERN)].map((match) => createToken(match, run, box));
     }),
   );

@@ -8,8 +8,9 @@ const LIVE_SCREEN = /^(ave|projected)$/m;
 const OTHER_SPORT_PACE = /(\/|per) ?(km|mi(le)?|100 ?(m|yd))\b/;
 const OTHER_SPORT_NAME = /\b(run|running|treadmill|walk|ride|cycling|swim|swimming)\b/;
 const ROWING_PACE = /(\/|per) ?500/;
-const ROWING_WORD =
-  /(\b|ing|door|noon|just)row(s|ed|er|ing)?\b|erg\b|waterrower|concept ?2|stroke|\bs\/m\b|spm/;
+const ROWING_WORD = /(\b|ing|door|noon|just)row(s|ed|er|ing)?\b|erg\b|waterrower|concept ?2|stroke|\bs\/m\b/;
+const PERIOD_TOTALS =
+  /(this|last) ?(week|month|year|season)|(week|month)ly|year ?to ?date|lifetime|all ?time/;
 const INTERVAL_TITLE = /\b(?<count>\d\d?) ?x ?[\d:,]+ ?(?:k?m|k|min)?(?: ?\/ ?(?<rest>\d*:\d\d) ?r)?/;
 // A history shows a date on every row.
 const MIN_HISTORY_DATES = 3;
@@ -29,6 +30,10 @@ export function isOtherSport(text) {
 
 export function hasRowingWords(text) {
   return ROWING_PACE.test(text) || ROWING_WORD.test(text);
+}
+
+export function hasPeriodTotals(text) {
+  return PERIOD_TOTALS.test(text);
 }
 
 export function isHistory(dateTokens) {

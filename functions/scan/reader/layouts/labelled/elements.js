@@ -9,6 +9,7 @@ import {
   groupItems,
   isSameLine,
   listFollowing,
+  sortFromLeft,
 } from '../figures/bounds.js';
 import { isFigure, isWord } from '../figures/tokens.js';
 import { classifyLabel, parseUnit } from './vocabulary.js';
@@ -54,9 +55,7 @@ export function listElements(tokens) {
   const bareFigures = tokens.filter(isFigure);
   const unitWords = bareFigures.map((figure) => findUnitWord(figure, tokens));
   const figures = bareFigures.map((figure, index) => attachUnit(figure, unitWords[index]));
-  const words = tokens
-    .filter((token) => isWord(token) && !unitWords.includes(token))
-    .sort((first, second) => first.left - second.left);
+  const words = sortFromLeft(tokens.filter((token) => isWord(token) && !unitWords.includes(token)));
   const phrases = joinWrappedLabels(groupItems(words, isNextWord).map(createPhrase), figures);
   return [...tokens.filter(({ kind }) => kind === 'date'), ...figures, ...phrases];
 }

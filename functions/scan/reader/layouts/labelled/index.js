@@ -1,9 +1,17 @@
-import { getCenterY } from '../figures/bounds.js';
-import { isConsistent } from '../figures/agreement.js';
-import { listTokens } from '../figures/tokens.js';
+import { isInRange, RANGES } from '@bowball/domain';
 import { joinText } from '../../text/decodeGreedy.js';
+import { isConsistent } from '../figures/agreement.js';
+import { getCenterY } from '../figures/bounds.js';
+import { listTokens } from '../figures/tokens.js';
 import { buildResult } from './buildResult.js';
-import { findMachine, hasRowingWords, isHistory, isMonitorScreen, isOtherSport } from './context.js';
+import {
+  findMachine,
+  hasPeriodTotals,
+  hasRowingWords,
+  isHistory,
+  isMonitorScreen,
+  isOtherSport,
+} from './context.js';
 import { listElements } from './elements.js';
 import { findTable } from './findTable.js';
 import { estimateWork, findTotalRow, resolveSplits } from './splits.js';
@@ -31,6 +39,14 @@ function readFigures(elements, machine) {
   };
 }
 
+function isRowingResult({ text, machine, candidates, work, splits }) {
+  // A printed pace that agrees with time and distance per 500 m identifies the sport without any word.
+  if ([work, ...splits.rows].some((row) => isConsistent(row, machine))) return true;
+  // A runner's "spm" counts steps, and is far above any stroke rate.
+  const hasStrokeRate = isInRange(chooseReading(candidates, 'rate')?.value, RANGES.rateSpm);
+  return (hasStrokeRate || hasRowingWords(text)) && !hasPeriodTotals(text);
+}
+
 /** Reads an app's screenshot or another maker's monitor: labelled figures and a table of splits. */
 export async function readLabelledScreen(scene) {
   const textBoxes = await scene.readTextBoxes();
@@ -46,7 +62,6 @@ export async function readLabelledScreen(scene) {
   if (!work) return null;
 
   const splits = resolveSplits(rows, printedWork ?? {}, machine);
-  // A printed pace that agrees with time and distance per 500 m identifies the sport without any word.
-  const isRowing = hasRowingWords(text) || [work, ...splits.rows].some((row) => isConsistent(row, machine));
-  return isRowing ? buildResult({ text, machine, dateTokens, candidates, work, splits }) : null;
+  const screen = { text, machine, dateTokens, candidates, work, splits };
+  return isRowingResult(screen) ? buildResult(screen) : null;
 }

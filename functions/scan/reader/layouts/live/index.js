@@ -4,10 +4,16 @@ import { completeReadings, isConsistent, setConfidence, toSummaryRecord } from '
 import { parseDistanceFigure, parseTimeFigure } from '../figures/parseFigures.js';
 import { listTokens } from '../figures/tokens.js';
 import { readAveragePace } from './average.js';
-import { listFields } from './fields.js';
+import { readFields } from './fields.js';
 
 // A programmed piece is a round number of seconds or metres.
-const PIECE_STEPS = { time: [60, 10], distance: [500, 50] };
+const PIECE_STEPS = { time: [60, 5], distance: [500, 50] };
+
+/** During intervals the display covers only the current one, which is not the workout's result. */
+function isSinglePieceDisplay(fields) {
+  const hasRole = (role) => fields.some((field) => field.role === role);
+  return hasRole('momentary') && (hasRole('average') || hasRole('forecast')) && !hasRole('interval');
+}
 
 function findTotal(fields, parseFigure) {
   const totals = fields.filter(({ role }) => role === 'total').map((field) => parseFigure(field));
@@ -46,9 +52,8 @@ function readMachine(work, tokens) {
 /** Reads the totals and the average from a Concept2 monitor's live screen. It shows no average rate. */
 export async function readLiveScreen(scene) {
   const tokens = listTokens(await scene.readTextBoxes());
-  const fields = listFields(tokens);
-  const roles = fields.map(({ role }) => role);
-  if (!roles.includes('momentary') || !(roles.includes('average') || roles.includes('forecast'))) return null;
+  const fields = await readFields(tokens, scene);
+  if (!isSinglePieceDisplay(fields)) return null;
 
   const average = fields.find(({ role }) => role === 'average');
   const printed = {
