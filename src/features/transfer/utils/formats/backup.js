@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { IMPORT_TIMESTAMP, isTombstone, parseRecord } from '@bowball/domain';
+import { IMPORT_TIMESTAMP, parseRecord } from '@bowball/domain';
 import { ImportError } from '../ImportError.js';
 import { assertRowCount } from '../importLimits.js';
 import { mapInChunks } from '../mapInChunks.js';
@@ -7,7 +7,7 @@ import { mapInChunks } from '../mapInChunks.js';
 const BACKUP_FORMAT = 'bowball-backup';
 const BACKUP_VERSION = 1;
 // These fields describe one account's copy of a record, not the record's content.
-const BOOKKEEPING_FIELDS = ['updatedAt', 'importedAt'];
+const BOOKKEEPING_FIELDS = ['updatedAt', 'importedAt', 'hasSeenTrialNotice'];
 const DAMAGED_BACKUP_ERROR = "This file isn't a Bowball backup, or it is damaged.";
 
 const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });

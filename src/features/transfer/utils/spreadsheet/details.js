@@ -27,7 +27,7 @@ export function describeNoteProblem(notes) {
     return `The note is cut to ${formatNumber(LIMITS.notesLength)} characters`;
   }
   if (!notes.includes(REPLACEMENT_CHARACTER)) return null;
-  return 'Some letters of the note can't be read. Save the file as CSV (UTF-8) to keep them';
+  return "Some letters of the note can't be read. Save the file as CSV (UTF-8) to keep them";
 }
 
 function parseInteger(text = '', range) {
