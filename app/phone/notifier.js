@@ -7,7 +7,7 @@ const CHANNEL_ID = 'reminders';
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
   shouldShowList: true,
-  shouldPlaySound: false,
+  shouldPlaySound: true,
   shouldSetBadge: false,
 };
 

@@ -1,25 +1,18 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText, Banner, Button, DateTimeField, FormScreen, TextField } from '#shared/components';
-import { SAVE_FAILED_MESSAGE } from '#shared/copy';
-import { useAsyncAction, useConfirm, useEditForm } from '#shared/hooks';
+import { AppText, DateTimeField, DeleteRecordButton, FormScreen, TextField } from '#shared/components';
+import { useEditForm } from '#shared/hooks';
 import { useServices } from '#shared/services';
-import { deleteRecord, saveRecord, selectReminders } from '#shared/state';
+import { saveRecord, selectReminders } from '#shared/state';
 import { WeekdaysField } from '../components/WeekdaysField.jsx';
 import { createReminderFormSchema } from '../utils/reminderFormSchema.js';
 import { getReminderTitle, listReminders, NEW_REMINDER } from '../utils/reminders.js';
 
-const DELETE_PROMPT = {
-  title: 'Delete this reminder?',
-  message: 'It will stop on all your phones.',
-  confirmLabel: 'Delete',
-  isDestructive: true,
-};
+const DELETE_PROMPT = { title: 'Delete this reminder?', message: 'It will stop on all your phones.' };
 
 export function ReminderEditScreen({ route }) {
   const { notifier } = useServices();
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const reminders = listReminders(useSelector(selectReminders));
   const listedReminder = reminders.find(({ id }) => id === route.params?.reminderId);
   // Held in state, so that the screen does not change while it closes after a deletion.
@@ -37,12 +30,6 @@ export function ReminderEditScreen({ route }) {
     },
   });
 
-  const deletion = useAsyncAction(async () => {
-    if (!(await confirm(DELETE_PROMPT))) return;
-    await dispatch(deleteRecord(reminder.id));
-    editForm.close();
-  });
-
   return (
     <FormScreen title={getScreenTitle(reminder)} editForm={editForm}>
       {kind === 'logTonight' ? (
@@ -54,9 +41,13 @@ export function ReminderEditScreen({ route }) {
       )}
       <DateTimeField name="time" label="Time" mode="time" />
       <WeekdaysField name="weekdays" label="Days" />
-      {deletion.error && <Banner tone="error" message={SAVE_FAILED_MESSAGE} />}
       {kind === 'custom' && reminder.id ? (
-        <Button label="Delete reminder" variant="destructive" onPress={deletion.run} />
+        <DeleteRecordButton
+          recordId={reminder.id}
+          label="Delete reminder"
+          prompt={DELETE_PROMPT}
+          onDeleted={() => editForm.close()}
+        />
       ) : null}
     </FormScreen>
   );

@@ -1,0 +1,8 @@
+import { expect, test } from '@jest/globals';
+import { Linking } from 'react-native';
+import { systemSettings } from '../../app/phone/systemSettings.js';
+
+test("opens the app's page in the system settings", async () => {
+  await systemSettings.open();
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
