@@ -1,3 +1,12 @@
 export { createMemoryKeyValueStore } from './memoryKeyValueStore.js';
 export { createMemoryServer } from './memoryServer.js';
 export { createSignedInPhone, createTestPhone, waitUntilIdle } from './testPhone.js';
+export {
+  createPhonePair,
+  delayNextReply,
+  listSessionNotes,
+  loseNextReply,
+  saveSession,
+  simulateFullDisk,
+  syncPhones,
+} from './scenarios.js';

@@ -22,6 +22,7 @@ export function createTestPhone(server) {
     values: new Map(),
     user: null,
     isOnline: true,
+    isAuthStalled: false,
     clockSkewMs: 0,
     beforeStorageAccess: null,
     interceptCall: null,
@@ -84,7 +85,7 @@ function createServices(phone, listeners, isProcessRunning) {
       signOut: whileRunning(() => phone.setUser(null)),
       subscribeToUser(listener) {
         listeners.onUserChange = listener;
-        listener(phone.user);
+        if (!phone.isAuthStalled) listener(phone.user);
       },
       callFunction: whileRunning(callFunction),
     },
