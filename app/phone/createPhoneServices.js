@@ -1,6 +1,8 @@
 import { createBackend } from '../backend.js';
 import { createCommonServices } from '../commonServices.js';
+import { systemClock } from '../systemClock.js';
 import { DateTimeInput } from './DateTimeInput.jsx';
+import { deleteCacheFile } from './deleteCacheFile.js';
 import { fileReader } from './fileReader.js';
 import { initializeFirebase } from './firebase.js';
 import { createIdTokenProvider } from './idTokenProvider.js';
@@ -17,6 +19,7 @@ export function createPhoneServices() {
   const commonServices = createCommonServices();
   return {
     ...commonServices,
+    clock: systemClock,
     backend: createBackend({ auth, functions }),
     idTokenProvider: createIdTokenProvider({ functions, ...settings.signIn }),
     notifier: createNotifier(),
@@ -24,6 +27,7 @@ export function createPhoneServices() {
     billing: createUnavailableBilling(),
     sharer,
     fileReader,
+    deleteCacheFile,
     systemSettings,
     DateTimeInput,
   };
