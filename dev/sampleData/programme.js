@@ -60,13 +60,14 @@ const RECOVERY_WORKOUTS = [
 ];
 
 // Monday first. A day has one rotation for each of its sessions, and a rotation advances weekly.
+// A null entry is a week without that session.
 const ROTATIONS_BY_WEEKDAY = [
   [STEADY_WORKOUTS],
   [INTERVAL_WORKOUTS],
-  [[TECHNIQUE_OUTING]],
+  [[TECHNIQUE_OUTING, TECHNIQUE_OUTING, TECHNIQUE_OUTING, null]],
   [],
   [TEST_WORKOUTS, [STRENGTH_WORKOUT]],
-  [[CREW_OUTING]],
+  [[CREW_OUTING, CREW_OUTING, CREW_OUTING, null, CREW_OUTING]],
   [RECOVERY_WORKOUTS],
 ];
 
@@ -86,5 +87,7 @@ export const NOTES_BY_TYPE = {
 
 /** `weekOffset` is 0 for the current week and negative for past weeks. `weekday` is 1 for Monday. */
 export function listWorkouts(weekOffset, weekday) {
-  return ROTATIONS_BY_WEEKDAY[weekday - 1].map((rotation) => rotation.at(weekOffset % rotation.length));
+  return ROTATIONS_BY_WEEKDAY[weekday - 1]
+    .map((rotation) => rotation.at(weekOffset % rotation.length))
+    .filter(Boolean);
 }

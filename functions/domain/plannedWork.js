@@ -30,9 +30,10 @@ function estimateWorkSec({ workSec, workM }) {
  * The session fields that a planned session pre-fills. Planned minutes are used only without an
  * outline: beside an outline's distance they would make a result that nobody rowed.
  */
-export function createDraftFromPlan(plannedSession) {
-  const { id, type, plannedMin, plannedRpe } = plannedSession;
-  const draft = { plannedSessionId: id, type, rpe: plannedRpe };
+export function createDraftFromPlan(plannedSession, today) {
+  const { id, date, type, plannedMin, plannedRpe } = plannedSession;
+  // A session cannot be logged in the future, so one done early is dated today.
+  const draft = { plannedSessionId: id, localDate: date < today ? date : today, type, rpe: plannedRpe };
   const outline = parsePlannedOutline(plannedSession);
   if (!outline) return { ...draft, durationSec: plannedMin * SECONDS_PER_MINUTE };
 

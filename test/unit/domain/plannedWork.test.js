@@ -3,13 +3,25 @@ import { test } from 'node:test';
 import { createDraftFromPlan, getPlannedPieceKey } from '@bowball/domain';
 import { buildPlannedSession, repeatInterval } from '../../support/records.js';
 
+const TODAY = '2026-05-12';
+
 function createDraft(fields) {
-  return createDraftFromPlan(buildPlannedSession(fields));
+  return createDraftFromPlan(buildPlannedSession(fields), TODAY);
 }
 
-test('a draft links to its planned session and takes its type, effort and minutes', () => {
+test('a draft links to its planned session and takes its date, type, effort and minutes', () => {
   const draft = createDraft({ id: 'planned', type: 'gym', intervalOutline: '3x10 squats' });
-  assert.deepEqual(draft, { plannedSessionId: 'planned', type: 'gym', rpe: 5, durationSec: 3600 });
+  assert.deepEqual(draft, {
+    plannedSessionId: 'planned',
+    localDate: '2026-05-11',
+    type: 'gym',
+    rpe: 5,
+    durationSec: 3600,
+  });
+});
+
+test('a session planned for a later day is logged today', () => {
+  assert.equal(createDraft({ date: '2026-05-13' }).localDate, TODAY);
 });
 
 test('an outline with repeats fills the intervals', () => {

@@ -17,15 +17,13 @@ export function PlanItemFooter({ item, today, onNavigate }) {
   }
 
   function logByHand() {
-    // A session cannot be logged in the future, so one done early is dated today.
-    const localDate = plannedSession.date < today ? plannedSession.date : today;
     onNavigate();
-    navigation.navigate('LogSession', { draft: { ...createDraftFromPlan(plannedSession), localDate } });
+    navigation.navigate('LogSession', { draft: createDraftFromPlan(plannedSession, today) });
   }
 
   function logByScan() {
     onNavigate();
-    startScan({ plannedSessionId: plannedSession.id, rpe: plannedSession.plannedRpe });
+    startScan(createDraftFromPlan(plannedSession, today));
   }
 
   if (loggedSession) return <Button label="View result" onPress={openResult} />;

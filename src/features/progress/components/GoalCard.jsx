@@ -5,7 +5,13 @@ import { AppText, Card, Figure, ProgressBar, Tag } from '#shared/components';
 import { useToday } from '#shared/hooks';
 import { selectDistanceUnit } from '#shared/state';
 import { colors, layout } from '#shared/theme';
-import { describeGoal, describeGoalStatus, formatGoalValue, hasCustomTitle } from '../utils/goalFormat.js';
+import {
+  describeGoal,
+  describeGoalStatus,
+  formatGoalValue,
+  formatGoalValueParts,
+  hasCustomTitle,
+} from '../utils/goalFormat.js';
 
 export function GoalCard({ goal, progress, hasMainTag }) {
   const navigation = useNavigation();
@@ -26,7 +32,7 @@ export function GoalCard({ goal, progress, hasMainTag }) {
       </View>
       {currentValue !== null && (
         <View style={[layout.wrap, styles.figures]}>
-          <Figure value={formatGoalValue(goal, currentValue, distanceUnit)} variant="largeFigure" />
+          <Figure {...formatGoalValueParts(goal, currentValue, distanceUnit)} variant="largeFigure" />
           {goal.kind !== 'weeklyVolume' && (
             <AppText variant="footnote">
               {startValue === currentValue

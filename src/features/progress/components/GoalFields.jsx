@@ -22,7 +22,7 @@ export function GoalFields({ distanceUnit = 'm' }) {
 
   return (
     <>
-      <ChoiceField name="goal.kind" label="Kind of goal" options={KIND_OPTIONS} Control={ChipGroup} />
+      <ChoiceField name="goal.kind" label="Kind of goal" options={KIND_OPTIONS} />
       <ChoiceField
         key={kind}
         name={`goal.subjects.${kind}`}

@@ -35,12 +35,13 @@ export function VolumeSection() {
 
 function VolumeCard({ title, volumeUnit, weeks, goals }) {
   const distanceUnit = useSelector(selectDistanceUnit);
-  const { bars, summary, description } = buildVolumeChart(weeks, { volumeUnit, distanceUnit });
+  const goalValue = goals.find((goal) => goal.volumeUnit === volumeUnit)?.targetValue;
+  const { bars, summary, description } = buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue });
   return (
     <ChartCard title={title} summary={summary}>
       <BarChart
         bars={bars.map((bar) => ({ ...bar, color: bar.isCurrent ? colors.text : colors.captionText }))}
-        goalValue={goals.find((goal) => goal.volumeUnit === volumeUnit)?.targetValue}
+        goalValue={goalValue}
         description={`${title}. ${description}`}
       />
     </ChartCard>

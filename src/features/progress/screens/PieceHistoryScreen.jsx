@@ -1,4 +1,4 @@
-import { formatDuration, formatPieceKey, formatPieceResult } from '@bowball/domain';
+import { convertSplitToWatts, formatDuration, formatPieceKey, formatPieceResult } from '@bowball/domain';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -42,6 +42,7 @@ export function PieceHistoryScreen({ navigation, route }) {
         figures={[
           { label: 'Best', value: formatPieceResult(best, pieceKey, distanceUnit) },
           { label: 'Split', value: formatDuration(best.splitSec) },
+          { label: 'Watts', value: Math.round(convertSplitToWatts(best.splitSec)) },
         ]}
       />
       <AttemptsChartCard attempts={attempts} best={best} {...pieceProps} />

@@ -1,6 +1,6 @@
 import {
   countDaysBetween,
-  formatDistance,
+  formatDistanceParts,
   formatDuration,
   formatNumber,
   formatPieceKey,
@@ -9,15 +9,17 @@ import {
 } from '@bowball/domain';
 import { formatCount, formatDate, joinDetails } from '#shared/utils';
 
-export function formatVolume(value, volumeUnit, distanceUnit) {
-  return volumeUnit === 'minutes' ? `${formatNumber(value)} min` : formatDistance(value, distanceUnit);
+/** The `{ value, unit }` of an `amount` that has the unit of the goal's target. A time has no unit. */
+export function formatGoalValueParts({ kind, volumeUnit }, amount, distanceUnit) {
+  if (kind === 'distancePb') return { value: formatDuration(amount) };
+  return volumeUnit === 'minutes'
+    ? { value: formatNumber(amount), unit: 'min' }
+    : formatDistanceParts(amount, distanceUnit);
 }
 
-/** Formats a value that has the unit of the goal's target. */
-export function formatGoalValue(goal, value, distanceUnit) {
-  return goal.kind === 'distancePb'
-    ? formatDuration(value)
-    : formatVolume(value, goal.volumeUnit, distanceUnit);
+export function formatGoalValue(goal, amount, distanceUnit) {
+  const { value, unit } = formatGoalValueParts(goal, amount, distanceUnit);
+  return unit ? `${value} ${unit}` : value;
 }
 
 /** The goal in words. In metres, this is the stored title of a goal that the rower did not name. */

@@ -1,14 +1,14 @@
 import { formatNumber, METRES_PER_KILOMETRE } from '@bowball/domain';
 import { formatDate, joinDetails } from '#shared/utils';
-import { formatVolume } from './goalFormat.js';
+import { formatGoalValue } from './goalFormat.js';
 
 // A date is wider than a bar, so only the middle bar of every three has one.
 const BARS_PER_DATE_LABEL = 3;
 
 /** The `bars`, one-line `summary` and spoken `description` of `weeks` in metres or minutes. */
-export function buildVolumeChart(weeks, { volumeUnit, distanceUnit }) {
+export function buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue }) {
   const values = weeks.map((week) => week[volumeUnit]);
-  const formatValue = (value) => formatVolume(value, volumeUnit, distanceUnit);
+  const formatValue = (value) => formatGoalValue({ volumeUnit }, value, distanceUnit);
   const peakIndex = values.lastIndexOf(Math.max(...values));
   const average = computeAverage(values);
 
@@ -22,6 +22,7 @@ export function buildVolumeChart(weeks, { volumeUnit, distanceUnit }) {
     summary: joinDetails(
       `${formatValue(values.at(-1))} this week`,
       average && `average ${formatValue(average)}`,
+      goalValue && `goal ${formatValue(goalValue)}`,
     ),
     description: weeks
       .map((week) => `Week of ${formatDate(week.weekStart, 'd MMMM')}: ${formatValue(week[volumeUnit])}`)

@@ -7,6 +7,7 @@ import {
 } from '@bowball/domain';
 import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, ListCard, ListRow } from '#shared/components';
+import { colors } from '#shared/theme';
 import { useTargets } from '../hooks/useTargets.js';
 import { describeReference, formatTrainingRange } from '../utils/targetFormat.js';
 import { TargetFigure } from './TargetFigure.jsx';
@@ -54,6 +55,11 @@ export function TargetCard({ pieceKey, effortBand, onNavigate }) {
           splitText={formatDuration(target.splitSec)}
           detail={`${formatPieceResult(target, pieceKey, distanceUnit)} as a single piece`}
         />
+      )}
+      {range && target && range.fastestSplitSec < target.splitSec && (
+        <AppText variant="footnote" color={colors.text}>
+          This is a long piece, so keep to the slower end of the range.
+        </AppText>
       )}
       <AppText variant="footnote">{describeReference(reference, distanceUnit)}</AppText>
     </Card>

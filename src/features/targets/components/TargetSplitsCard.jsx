@@ -12,7 +12,12 @@ export function TargetSplitsCard() {
 
   return (
     <Card testID="target-splits-card">
-      <AppText variant="strong">All-out pace per 500 m</AppText>
+      <View>
+        <AppText role="heading" variant="strong">
+          Target splits
+        </AppText>
+        <AppText variant="footnote">All-out pace per 500 m</AppText>
+      </View>
       {reference && (
         <View style={[layout.wrap, styles.grid]}>
           {STANDARD_PIECE_KEYS.map((pieceKey) => (
