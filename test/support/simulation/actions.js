@@ -60,7 +60,8 @@ export const ACTIONS = {
   importSession: requireOpenLog(async ({ phone, step, ledger, uid, changes }) => {
     const id = `row-${step.choice}`;
     await phone.dispatch(state.importRecords([{ ...SESSION_FIELDS, ...changes, id }]));
-    ledger.confirmedSaves.push({ uid, id, minUpdatedAt: 0 });
+    ledger.confirmedSaves.push({ uid, id, minUpdatedAt: 0, isImport: true });
+    ledger.importedVersions.add(changes.notes);
   }),
   saveReminder: requireOpenLog(({ phone, changes }) =>
     phone.dispatch(state.saveRecord({ ...REMINDER_FIELDS, message: changes.notes })),

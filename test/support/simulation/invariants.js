@@ -41,11 +41,14 @@ export async function assertServerMatchesLedger({ server, ledger }, uid) {
     return;
   }
 
-  for (const { id, minUpdatedAt } of ledger.confirmedSaves.filter((save) => save.uid === uid)) {
+  for (const { id, minUpdatedAt, isImport } of ledger.confirmedSaves.filter((save) => save.uid === uid)) {
     const record = records.find((candidate) => candidate.id === id);
     assert.ok(record && (!isTombstone(record) || ledger.deleteRequestedIds.has(id)), `${id} was lost`);
     assert.ok(record.updatedAt >= minUpdatedAt, `An earlier version of ${id} beat a later one`);
     assert.ok(record.updatedAt <= server.time + 5 * MS_PER_MINUTE, `${id} has a future timestamp`);
+    if (!isImport && !ledger.deleteRequestedIds.has(id)) {
+      assert.ok(!ledger.importedVersions.has(record.notes), `An import overwrote an edit of ${id}`);
+    }
   }
   for (const { notes } of listLiveSessions(records)) {
     assert.ok(!ledger.replacedVersions.has(notes), `The edit or deletion of "${notes}" was lost`);

@@ -51,6 +51,7 @@ async function createWorld(callFaults) {
     confirmedSaves: [],
     deleteRequestedIds: new Set(),
     replacedVersions: new Set(),
+    importedVersions: new Set(),
   };
   return { server, network, phones, ledger };
 }
