@@ -23,7 +23,7 @@ export function RefusedRecordRow({ record, reason }) {
       icon="alert"
       color={colors.warning}
       title={joinDetails(label, describeRecord(record))}
-      subtitle={reason}
+      subtitle={`Refused: ${reason}`}
       onPress={isTombstone(record) ? undefined : openEditor}
     />
   );

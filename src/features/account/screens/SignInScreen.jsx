@@ -47,7 +47,7 @@ export function SignInScreen() {
         />
       ))}
       <AppText variant="footnote" style={layout.centeredText}>
-        {`New accounts get ${TRIAL_DAYS} days of Pro free, with nothing to cancel.`}
+        {`New accounts get ${TRIAL_DAYS} days of Pro free.`}
       </AppText>
     </>
   );
