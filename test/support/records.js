@@ -1,4 +1,4 @@
-import { LOG_TONIGHT_ID, parseRecord } from '@bowball/domain';
+import { LOG_TONIGHT_ID, parseRecord, PROFILE_ID } from '@bowball/domain';
 
 let nextRecordNumber = 1;
 
@@ -8,6 +8,10 @@ export function buildRecord(recordType, fields) {
   const { record, error, path } = parseRecord({ id, recordType, updatedAt: 1000, ...fields });
   if (error) throw new Error(`Invalid ${recordType} fixture at "${path}": ${error}`);
   return record;
+}
+
+export function buildProfile(fields) {
+  return buildRecord('profile', { id: PROFILE_ID, displayName: 'Test rower', ...fields });
 }
 
 export function buildSession({ localDate = '2026-05-10', ...fields } = {}) {
