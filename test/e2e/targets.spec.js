@@ -19,7 +19,7 @@ test('an easy planned erg session shows its training range and all-out target', 
 
   const day = page.getByTestId(`plan-day-${MONDAY}`);
   await expect(day).toContainText('Train at 2:07.0–2:14.3');
-  await expect(day).toContainText('All-out 6000 m 1:57.9');
+  await expect(day).toContainText('All-out 6000 m pace 1:57.9');
 });
 
 test('without an erg result, targets come from the baseline 2k', async ({ page }) => {

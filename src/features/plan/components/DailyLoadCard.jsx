@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart, Card, Figure } from '#shared/components';
 import { effortColors, layout } from '#shared/theme';
 import { formatDate } from '#shared/utils';
-import { describeLoad, formatLoad, toLoadBar } from '../utils/planFormat.js';
+import { describeLoad, formatLoad, hasLoad, toLoadBar } from '../utils/loadChart.js';
 
 const CHART_HEIGHT = 96;
+const EMPTY_CHART_HEIGHT = 28;
 
 export function DailyLoadCard({ week, today }) {
   const bars = week.days.map((day) => ({
@@ -27,7 +28,11 @@ export function DailyLoadCard({ week, today }) {
           <Figure value={formatLoad(week.doneLoad)} unit="done" variant="largeFigure" />
         )}
       </View>
-      <BarChart bars={bars} description={`Load by day. ${description}`} height={CHART_HEIGHT} />
+      <BarChart
+        bars={bars}
+        description={`Load by day. ${description}`}
+        height={hasLoad(week) ? CHART_HEIGHT : EMPTY_CHART_HEIGHT}
+      />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { BarChart, ChartCard } from '#shared/components';
 import { colors } from '#shared/theme';
 import { formatDate } from '#shared/utils';
-import { describeLoad, toLoadBar } from '../utils/planFormat.js';
+import { describeLoad, toLoadBar } from '../utils/loadChart.js';
 
 const CHART_HEIGHT = 100;
 

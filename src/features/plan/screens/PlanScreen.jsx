@@ -1,30 +1,36 @@
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
-import { IconButton, TabScreen } from '#shared/components';
+import { Button, EmptyState, IconButton, TabScreen } from '#shared/components';
 import { useToday } from '#shared/hooks';
 import { LaterSection } from '../components/LaterSection.jsx';
 import { WeeklyLoadCard } from '../components/WeeklyLoadCard.jsx';
 import { WeekSection } from '../components/WeekSection.jsx';
 import { selectPlanWeeks } from '../selectors.js';
+import { hasLoad } from '../utils/loadChart.js';
 
 export function PlanScreen({ navigation }) {
   const today = useToday();
   const weeks = useSelector((state) => selectPlanWeeks(state, today));
   // The later weeks start off screen, so they render after the tab has opened.
   const renderedWeekCount = useDeferredValue(weeks.length, 1);
+  const openEditor = () => navigation.navigate('PlannedSessionEdit');
 
   return (
     <TabScreen
       title="Plan"
-      headerRight={
-        <IconButton
-          icon="plus"
-          label="Plan a session"
-          onPress={() => navigation.navigate('PlannedSessionEdit')}
-        />
-      }
+      headerRight={<IconButton icon="plus" label="Plan a session" onPress={openEditor} />}
     >
-      <WeeklyLoadCard weeks={weeks} />
+      {weeks.some(hasLoad) ? (
+        <WeeklyLoadCard weeks={weeks} />
+      ) : (
+        <EmptyState
+          icon="calendar"
+          title="Nothing planned"
+          message="Plan your sessions to see the training load of each week."
+        >
+          <Button label="Add a session" isCompact onPress={openEditor} />
+        </EmptyState>
+      )}
       {weeks.slice(0, renderedWeekCount).map((week) => (
         <WeekSection key={week.weekStart} week={week} today={today} />
       ))}

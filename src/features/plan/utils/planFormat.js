@@ -1,6 +1,5 @@
 import {
   formatDistance,
-  formatNumber,
   formatPieceKey,
   formatShortDuration,
   getEffortBand,
@@ -10,24 +9,6 @@ import {
 } from '@bowball/domain';
 import { EFFORT_LABELS, SESSION_TYPE_LABELS } from '#shared/copy';
 import { joinDetails } from '#shared/utils';
-
-export function formatLoad(load) {
-  return formatNumber(Math.round(load));
-}
-
-export function describeLoad({ plannedLoad, doneLoad }) {
-  return `${formatLoad(plannedLoad)} planned, ${formatLoad(doneLoad)} done`;
-}
-
-/** The `BarChart` values of a day or a week: done load fills the outline of planned load. */
-export function toLoadBar({ plannedLoad, doneLoad }) {
-  const maxLoad = Math.max(plannedLoad, doneLoad);
-  return {
-    value: doneLoad,
-    plannedValue: plannedLoad,
-    valueLabel: maxLoad > 0 ? formatLoad(maxLoad) : undefined,
-  };
-}
 
 export function describePlannedSession({ type, plannedMin, plannedRpe }) {
   return joinDetails(

@@ -3,6 +3,8 @@ import { ChartCard, LineChart } from '#shared/components';
 import { colors } from '#shared/theme';
 import { formatCount, formatDate, joinDetails } from '#shared/utils';
 
+const CHART_HEIGHT = 170;
+
 /** Every attempt at a piece against its date, with better results higher. */
 export function AttemptsChartCard({ attempts, best, pieceKey, distanceUnit }) {
   const resultField = getResultField(pieceKey);
@@ -28,9 +30,10 @@ export function AttemptsChartCard({ attempts, best, pieceKey, distanceUnit }) {
           isHighlighted: attempt.isPb,
         }))}
         formatValue={(value) => formatPieceResult({ [resultField]: value }, pieceKey, distanceUnit)}
+        isScatter
         isInverted={resultField === 'durationSec'}
         startLabel={formatDate(firstDate, 'd MMM yy')}
-        endLabel={formatDate(lastDate, 'd MMM yy')}
+        endLabel={lastDate === firstDate ? undefined : formatDate(lastDate, 'd MMM yy')}
         description={[
           describeAttempt('First', attempts[0]),
           describeAttempt('Best', best),
@@ -38,6 +41,7 @@ export function AttemptsChartCard({ attempts, best, pieceKey, distanceUnit }) {
         ].join('. ')}
         color={colors.captionText}
         highlightColor={colors.personalBest}
+        height={CHART_HEIGHT}
       />
     </ChartCard>
   );

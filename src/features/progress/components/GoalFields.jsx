@@ -7,7 +7,7 @@ import { GoalTargetField } from './GoalTargetField.jsx';
 const KIND_OPTIONS = toOptions({
   distancePb: 'Distance PB',
   timePb: 'Time PB',
-  weeklyVolume: 'Weekly volume',
+  weeklyVolume: 'Volume',
 });
 const VOLUME_OPTIONS = toOptions({ metres: 'Distance', minutes: 'Minutes' });
 const PIECE_KEYS_BY_KIND = { distancePb: DISTANCE_PIECE_KEYS, timePb: TIME_PIECE_KEYS };
@@ -26,7 +26,7 @@ export function GoalFields({ distanceUnit = 'm' }) {
       <ChoiceField
         key={kind}
         name={`goal.subjects.${kind}`}
-        label={pieceOptions ? 'Erg piece' : 'Measure'}
+        label={pieceOptions ? 'Erg piece' : 'Weekly volume in'}
         options={pieceOptions ?? VOLUME_OPTIONS}
         Control={ChipGroup}
       />

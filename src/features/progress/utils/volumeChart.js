@@ -4,6 +4,7 @@ import { formatGoalValue } from './goalFormat.js';
 
 // A date is wider than a bar, so only the middle bar of every three has one.
 const BARS_PER_DATE_LABEL = 3;
+const AVERAGE_SIGNIFICANT_DIGITS = 3;
 
 /** The `bars`, one-line `summary` and spoken `description` of `weeks` in metres or minutes. */
 export function buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue }) {
@@ -34,7 +35,8 @@ export function buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue })
 function computeAverage(values) {
   const completedValues = values.slice(values.findIndex(Boolean), -1);
   if (completedValues.length === 0) return null;
-  return Math.round(completedValues.reduce((total, value) => total + value) / completedValues.length);
+  const average = completedValues.reduce((total, value) => total + value) / completedValues.length;
+  return Math.round(Number(average.toPrecision(AVERAGE_SIGNIFICANT_DIGITS)));
 }
 
 function abbreviateValue(value, volumeUnit) {

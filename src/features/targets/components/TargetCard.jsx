@@ -58,7 +58,7 @@ export function TargetCard({ pieceKey, effortBand, onNavigate }) {
       )}
       {range && target && range.fastestSplitSec < target.splitSec && (
         <AppText variant="footnote" color={colors.text}>
-          This is a long piece, so keep to the slower end of the range.
+          This piece is too long for the fast end of the range. Stay slower than its all-out pace.
         </AppText>
       )}
       <AppText variant="footnote">{describeReference(reference, distanceUnit)}</AppText>

@@ -14,7 +14,7 @@ export function TargetSummary({ pieceKey, effortBand }) {
       {range && <SummaryLine label="Train at" splitText={formatTrainingRange(range)} />}
       {pieceKey && (
         <SummaryLine
-          label={`All-out ${formatPieceKey(pieceKey, distanceUnit)}`}
+          label={`All-out ${formatPieceKey(pieceKey, distanceUnit)} pace`}
           splitText={formatDuration(computeTarget(reference, pieceKey).splitSec)}
         />
       )}
@@ -25,7 +25,7 @@ export function TargetSummary({ pieceKey, effortBand }) {
 function SummaryLine({ label, splitText }) {
   return (
     <AppText variant="footnote">
-      {label} <AppText variant="tinyFigure">{splitText}</AppText> /500m
+      {label} <AppText variant="tinyFigure">{splitText}</AppText>
     </AppText>
   );
 }

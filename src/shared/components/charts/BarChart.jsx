@@ -1,7 +1,7 @@
 import { G, Line, Rect } from 'react-native-svg';
 import { colors } from '#shared/theme';
 import { ChartFrame } from './ChartFrame.jsx';
-import { ChartLabel, LABEL_GAP, LABEL_ROW_HEIGHT } from './ChartLabel.jsx';
+import { ChartLabel, LABEL_CHARACTER_WIDTH, LABEL_GAP, LABEL_ROW_HEIGHT } from './ChartLabel.jsx';
 
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.7;
@@ -23,6 +23,9 @@ export function BarChart({ bars, goalValue = 0, description, height = 130 }) {
     const { value, plannedValue = 0, color = colors.text, plannedColor = color } = bar;
     const centerX = (index + 0.5) * slotWidth;
     const width = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
+    // Keeps a wide value label on the first or last bar inside the chart.
+    const labelInset = (String(bar.valueLabel ?? '').length * LABEL_CHARACTER_WIDTH) / 2;
+    const valueLabelX = Math.min(Math.max(centerX, labelInset), slotWidth * bars.length - labelInset);
     const getRect = (amount) => ({
       x: centerX - width / 2,
       y: getY(amount),
@@ -43,7 +46,7 @@ export function BarChart({ bars, goalValue = 0, description, height = 130 }) {
         {value > 0 && <Rect {...getRect(value)} rx={BAR_RADIUS} fill={color} />}
         {value + plannedValue === 0 && <Rect {...getRect(0)} rx={MIN_BAR_HEIGHT / 2} fill={colors.outline} />}
         <ChartLabel
-          x={centerX}
+          x={valueLabelX}
           y={getY(Math.max(value, plannedValue)) - LABEL_GAP}
           isEmphasized={bar.isCurrent}
         >

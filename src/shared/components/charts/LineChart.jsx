@@ -1,11 +1,11 @@
-import { Circle, Line, Polyline } from 'react-native-svg';
+import { Circle, Line, Path, Polyline } from 'react-native-svg';
 import { colors } from '#shared/theme';
 import { ChartFrame } from './ChartFrame.jsx';
-import { ChartLabel, LABEL_GAP, LABEL_ROW_HEIGHT } from './ChartLabel.jsx';
+import { ChartLabel, LABEL_CHARACTER_WIDTH, LABEL_GAP, LABEL_ROW_HEIGHT } from './ChartLabel.jsx';
 
 const POINT_RADIUS = 3.5;
+const DOT_DIAMETER = 4;
 const PLOT_INSET = 10;
-const LABEL_CHARACTER_WIDTH = 7.2;
 const LABEL_BASELINE_OFFSET = 4;
 // Above this count the markers would overlap, so only highlighted points get one.
 const MAX_MARKED_POINTS = 40;
@@ -17,9 +17,15 @@ function createScale(values, rangeStart, rangeEnd) {
   return { min, max, toPixel: (value) => rangeStart + getFraction(value) * (rangeEnd - rangeStart) };
 }
 
+// A short segment with round caps draws a dot, so thousands of points need only one native view.
+function createDotsPath(points) {
+  return points.map(({ x, y }) => `M${x},${y}h0.1`).join('');
+}
+
 /**
  * Each point is `{ x, y, isHighlighted }`, in order of `x`. `isInverted` draws lower values higher, so
  * that faster times are up. `formatValue` labels the extremes of `y`; `startLabel` and `endLabel` those of `x`.
+ * With `isScatter`, the line joins only the highlighted points and the others are dots.
  */
 export function LineChart({
   points,
@@ -28,6 +34,7 @@ export function LineChart({
   endLabel,
   description,
   isInverted = false,
+  isScatter = false,
   color = colors.text,
   highlightColor = color,
   height = 130,
@@ -51,14 +58,18 @@ export function LineChart({
       x: xScale.toPixel(point.x),
       y: yScale.toPixel(point.y),
     }));
-    const marked = plotted.filter((point) => point.isHighlighted || points.length <= MAX_MARKED_POINTS);
+    const joined = plotted.filter((point) => point.isHighlighted || !isScatter);
+    const marked = joined.filter((point) => point.isHighlighted || points.length <= MAX_MARKED_POINTS);
     return (
       <>
         <Line x1={plotLeft} x2={width} y1={baselineY} y2={baselineY} stroke={colors.outline} />
+        {isScatter && (
+          <Path d={createDotsPath(plotted)} stroke={color} strokeWidth={DOT_DIAMETER} strokeLinecap="round" />
+        )}
         <Polyline
-          points={plotted.map(({ x, y }) => `${x},${y}`).join(' ')}
+          points={joined.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill="none"
-          stroke={color}
+          stroke={isScatter ? highlightColor : color}
           strokeWidth={2}
           strokeLinejoin="round"
         />
