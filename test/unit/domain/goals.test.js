@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, computeBests, computeGoalProgress } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildGoal, buildSession } from '../../support/records.js';
 
 const GOAL_2K = buildGoal({ targetValue: 420, createdOn: '2026-05-01' });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatShortDuration, parseOutline } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSession, repeatInterval } from '../../support/records.js';
 
 function buildDistances(distancesM, restSec = 0) {

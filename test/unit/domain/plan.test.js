@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildPlannedSession, buildSession } from '../../support/records.js';
 
 const MONDAY = '2026-05-11';

@@ -9,7 +9,7 @@ import {
   TIME_PIECE_KEYS,
   toTenths,
 } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSession, repeatInterval } from '../../support/records.js';
 
 const TODAY = '2026-05-20';

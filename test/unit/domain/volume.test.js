@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, computeWeeklyVolume, sumVolume, toLocalDate } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSession } from '../../support/records.js';
 import { runInTimeZone } from '../../support/timeZone.js';
 
