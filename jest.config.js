@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(platform) {

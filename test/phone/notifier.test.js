@@ -3,8 +3,6 @@ import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { createNotifier } from '../../app/phone/notifier.js';
 
-jest.mock('expo-notifications');
-
 const GRANTED_RESPONSE = { status: 'granted', granted: true, canAskAgain: true };
 
 function createTapResponse(identifier) {

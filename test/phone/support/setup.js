@@ -1,5 +1,5 @@
 // Mocks the native modules for which jest-expo has no working mock.
-import { beforeEach, jest } from '@jest/globals';
+import { beforeAll, beforeEach, jest } from '@jest/globals';
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup.js';
 
@@ -32,6 +32,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('expo-crypto', () => {
   const { createHash, getRandomValues, randomUUID } = jest.requireActual('node:crypto');
@@ -44,8 +45,18 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('expo-notifications', () => {
+  const notifications = jest.createMockFromModule('expo-notifications');
+  notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined', canAskAgain: true });
+  notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove() {} });
+  return notifications;
+});
+
 // The phone is offline unless a test supplies a response.
-globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+beforeAll(() => {
+  globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+});
 
 beforeEach(() => {
   jest.clearAllMocks();
