@@ -144,6 +144,14 @@ export const NON_RESULT_SCREENS = {
     { heading: 'Intervals: Distance' },
     { list: Object.entries({ Distance: '500m', 'Rest Time': '2:00', PaceBoat: '2:00 /500m' }) },
   ],
+  weekTotals: [
+    { heading: 'Rowing this week' },
+    { grid: Object.entries({ Distance: '42.10 km', Time: '3h 5m' }) },
+  ],
+  feed: [
+    { columnCount: 3, grid: Object.entries({ Distance: '2,000 m', Pace: '1:50 /500m', Time: '7:20' }) },
+    { columnCount: 3, grid: Object.entries({ Distance: '6,000 m', Pace: '2:00 /500m', Time: '24:00' }) },
+  ],
   history: [
     { heading: 'RowErg history' },
     {

@@ -4,12 +4,12 @@ import { openSync } from 'fontkit';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
-const openFont = (specifier) => openSync(require.resolve(`@expo-google-fonts/${specifier}.ttf`));
+const openFont = (style) => openSync(require.resolve(`@expo-google-fonts/arimo/${style}/Arimo_${style}.ttf`));
 
 const FONTS = {
-  regular: openFont('arimo/400Regular/Arimo_400Regular'),
-  bold: openFont('arimo/700Bold/Arimo_700Bold'),
-  mono: openFont('ibm-plex-mono/500Medium/IBMPlexMono_500Medium'),
+  regular: openFont('400Regular'),
+  bold: openFont('700Bold'),
+  italic: openFont('500Medium_Italic'),
 };
 const ALIGNMENT_OFFSETS = { left: 0, center: 0.5, right: 1 };
 const ASCENT_EM = 0.85;

@@ -77,7 +77,7 @@ function createStatusBar({ theme, value }) {
   ];
 }
 
-/** `themeName` is "light" or "dark". `font` is that of the values: "regular", "bold" or "mono". */
+/** `themeName` is "light" or "dark". `font` is that of the values: "regular", "bold" or "italic". */
 export function createScreenshotScene(blocks, { themeName = 'light', font = 'regular' } = {}) {
   const theme = THEMES[themeName];
   const style = { theme, label: { color: theme.muted }, value: { color: theme.text, font } };

@@ -43,10 +43,7 @@ const HALF_CHARACTER_WIDTH = 0.27;
 /** Cuts a text box into runs of characters where the detector has joined separate cells. */
 function splitAtGaps(box) {
   const maxPitch = MAX_CHARACTER_PITCH * getHeight(box);
-  const visible = box.characters.filter(({ text }) => text !== ' ');
-  return groupItems(visible, (run, { x }) => x - run.at(-1).x <= maxPitch).map((run) =>
-    box.characters.slice(box.characters.indexOf(run[0]), box.characters.indexOf(run.at(-1)) + 1),
-  );
+  return groupItems(box.characters, (run, { x }) => x - run.at(-1).x <= maxPitch);
 }
 
 /** Corrects the recogniser's confusion of the letter O and zero. The length of `text` does not change. */

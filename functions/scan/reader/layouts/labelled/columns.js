@@ -35,10 +35,15 @@ function isHeadingOf(heading, column, columns) {
   );
 }
 
+/** Returns the bounds of each set of `figures` that stand above one another. */
+export function listColumns(figures) {
+  const isInColumn = (cells, figure) => cells.some((cell) => getHorizontalGap(cell, figure) < 0);
+  return groupItems(sortFromLeft(figures), isInColumn).map(getUnion);
+}
+
 /** Groups a table's `figures` into columns. Returns the bounds and `heading` of each that has one. */
 export function listHeadedColumns(figures, elements) {
-  const isInColumn = (cells, figure) => getHorizontalGap(getUnion(cells), figure) < 0;
-  const columns = groupItems(sortFromLeft(figures), isInColumn).map(getUnion);
+  const columns = listColumns(figures);
   const headings = listHeadings(elements, columns);
   return columns
     .map((column) => ({ ...column, heading: headings.find((label) => isHeadingOf(label, column, columns)) }))

@@ -24,16 +24,21 @@ export function isMonitorScreen(text) {
   return MEMORY_SCREEN.test(text) || LIVE_SCREEN.test(text);
 }
 
-export function isOtherSport(text) {
-  return !ROWING_PACE.test(text) && (OTHER_SPORT_PACE.test(text) || OTHER_SPORT_NAME.test(text));
+export function hasOtherSportPace(text) {
+  return !ROWING_PACE.test(text) && OTHER_SPORT_PACE.test(text);
 }
 
 export function hasRowingWords(text) {
   return ROWING_PACE.test(text) || ROWING_WORD.test(text);
 }
 
-export function hasPeriodTotals(text) {
-  return PERIOD_TOTALS.test(text);
+export function hasSplitWords(text) {
+  return /splits|\blaps?\b|interval/.test(text);
+}
+
+/** True for the name of another sport, or the totals of a week or a season. */
+export function hasOtherSubject(text) {
+  return OTHER_SPORT_NAME.test(text) || PERIOD_TOTALS.test(text);
 }
 
 export function isHistory(dateTokens) {
@@ -57,7 +62,11 @@ export function readIntervalTitle(text) {
 
 /** Returns the reading of a date token, highlighted if day and month can be swapped. */
 export function readDate({ text, confidence }) {
-  const parts = text.match(/\d+|(?<![a-z])[a-z]{3}(?<!\d(?:st|nd|rd|th).)/g).join(' ');
+  const parts = text
+    .replace(/(?<=\d)(st|nd|rd|th)/, ' ')
+    .match(/\d+|(?<![a-z])[a-z]{3}/g)
+    .join(' ');
+  // The recogniser can drop the space between day and year.
   const normalized = parts.replace(/(?<=\d)(?=20\d\d$)/, ' ');
   const dates = DATE_FORMATS.map((pattern) => parse(normalized, pattern, REFERENCE_DATE))
     .filter(isValid)

@@ -8,16 +8,15 @@ import {
   sortFromLeft,
 } from '../figures/bounds.js';
 import { isFigure } from '../figures/tokens.js';
-import { listHeadedColumns } from './columns.js';
+import { listColumns, listHeadedColumns } from './columns.js';
 import { isLabel } from './elements.js';
-import { parseQuantity } from './vocabulary.js';
+import { parseQuantity, WORK_QUANTITIES } from './vocabulary.js';
 
-const WORK_QUANTITIES = ['time', 'distance', 'pace'];
 const MIN_WORK_COLUMNS = 2;
 const MIN_ROWS = 2;
 
 const REST_WORD = /^(r|rest|recovery)$/;
-const TOTAL_WORD = /^(totals?|summary|overall)$/;
+const ROW_KIND_WORDS = { total: /^(totals?|summary|overall)$/, average: /^(avg|average)$/ };
 
 const hasWord = (line, pattern) => line.some(({ text }) => pattern.test(text));
 
@@ -57,7 +56,7 @@ function readRows(lines, columns) {
     const rest = isRestLine(nextLine) ? readCells(nextLine, columns) : {};
     return {
       cells: { restTime: rest.time, restDistance: rest.distance, ...readCells(line, columns) },
-      isTotal: hasWord(line, TOTAL_WORD),
+      kind: Object.keys(ROW_KIND_WORDS).find((kind) => hasWord(line, ROW_KIND_WORDS[kind])),
     };
   });
 }
@@ -68,20 +67,34 @@ function hasWork({ cells }) {
 
 function readTable(lines, elements) {
   const columns = listHeadedColumns(lines.filter(isWorkLine).flat().filter(isFigure), elements);
+  const rows = readRows(lines, columns).filter(hasWork);
+  const namedRowCount = rows.filter(({ kind }) => kind).length + lines.filter(isRestLine).length;
   return {
-    rows: readRows(lines, columns).filter(hasWork),
+    rows,
     bounds: getUnion([...lines.flat(), ...columns.map(({ heading }) => heading)]),
+    cellCount: namedRowCount + lines.flatMap((line) => Object.keys(readCells(line, columns))).length,
   };
 }
 
+/** Lists the whole screen and the parts to either side of each gap between figures, smallest first. */
+function listPanes(elements) {
+  const sidePanes = listColumns(elements.filter(isFigure)).flatMap(({ left, right }) => [
+    elements.filter((element) => element.right > left),
+    elements.filter((element) => element.left < right),
+  ]);
+  return [...sidePanes, elements].sort((first, second) => first.length - second.length);
+}
+
 /**
- * Finds the longest table of splits under headings, in any column order. Returns `{ rows, bounds }`, where
- * a row is `{ cells, isTotal }` and `cells` has its readings by quantity, or undefined if there is none.
+ * Finds the largest table of splits under headings, in any column order, also beside a sidebar. Returns
+ * `{ rows, bounds }`, or null. A row has `cells`, its readings by quantity, and the `kind` "total" if
+ * it is named so.
  */
 export function findTable(elements) {
-  const tables = listRowRuns(elements).map((lines) => readTable(lines, elements));
-  return maxBy(
-    tables.filter(({ rows }) => rows.length >= MIN_ROWS),
-    ({ rows }) => rows.length,
-  );
+  const tables = listPanes(elements)
+    .flatMap((pane) => listRowRuns(pane).map((lines) => readTable(lines, pane)))
+    .filter(({ rows }) => rows.length >= MIN_ROWS);
+  if (tables.length === 0) return null;
+  const table = maxBy(tables, ({ cellCount }) => cellCount);
+  return { rows: table.rows.filter(({ kind }) => kind !== 'average'), bounds: table.bounds };
 }

@@ -1,16 +1,17 @@
 import { isInRange, RANGES } from '@bowball/domain';
 import { joinText } from '../../text/decodeGreedy.js';
 import { isConsistent } from '../figures/agreement.js';
-import { getCenterY } from '../figures/bounds.js';
+import { getHorizontalGap, isSameLine } from '../figures/bounds.js';
 import { listTokens } from '../figures/tokens.js';
 import { buildResult } from './buildResult.js';
 import {
   findMachine,
-  hasPeriodTotals,
+  hasOtherSportPace,
+  hasOtherSubject,
   hasRowingWords,
+  hasSplitWords,
   isHistory,
   isMonitorScreen,
-  isOtherSport,
 } from './context.js';
 import { listElements } from './elements.js';
 import { findTable } from './findTable.js';
@@ -23,7 +24,7 @@ function readFigures(elements, machine) {
   if (!table) return { candidates: listCandidates(elements), rows: [] };
 
   const isOutsideTable = (element) =>
-    getCenterY(element) < table.bounds.top || getCenterY(element) > table.bounds.bottom;
+    !isSameLine(element, table.bounds) || getHorizontalGap(element, table.bounds) > 0;
   const candidates = listCandidates(elements.filter(isOutsideTable));
   const labelled = {
     time: chooseReading(candidates, 'time'),
@@ -44,7 +45,7 @@ function isRowingResult({ text, machine, candidates, work, splits }) {
   if ([work, ...splits.rows].some((row) => isConsistent(row, machine))) return true;
   // A runner's "spm" counts steps, and is far above any stroke rate.
   const hasStrokeRate = isInRange(chooseReading(candidates, 'rate')?.value, RANGES.rateSpm);
-  return (hasStrokeRate || hasRowingWords(text)) && !hasPeriodTotals(text);
+  return (hasStrokeRate || hasRowingWords(text)) && !hasOtherSubject(text);
 }
 
 /** Reads an app's screenshot or another maker's monitor: labelled figures and a table of splits. */
@@ -53,12 +54,12 @@ export async function readLabelledScreen(scene) {
   const text = joinText(textBoxes, '\n').toLowerCase();
   const tokens = listTokens(textBoxes);
   const dateTokens = tokens.filter(({ kind }) => kind === 'date');
-  if (isMonitorScreen(text) || isOtherSport(text) || isHistory(dateTokens)) return null;
+  if (isMonitorScreen(text) || hasOtherSportPace(text) || isHistory(dateTokens)) return null;
 
   const machine = findMachine(text);
   const { candidates, rows } = readFigures(listElements(tokens), machine);
   const printedWork = chooseWork(candidates, machine);
-  const work = printedWork ?? estimateWork(rows, machine);
+  const work = printedWork ?? (hasSplitWords(text) ? estimateWork(rows, machine) : null);
   if (!work) return null;
 
   const splits = resolveSplits(rows, printedWork ?? {}, machine);

@@ -48,7 +48,7 @@ export function findTotalRow(tableRows, labelled, machine) {
     const others = rows.filter((row) => row !== total);
     return others.length > 1 && listInterpretations(others).some((own) => addsUpTo(total, own, machine));
   };
-  const namedTotal = tableRows.find(({ isTotal }) => isTotal);
+  const namedTotal = tableRows.find(({ kind }) => kind === 'total');
   if (namedTotal) return namedTotal.cells;
   const printedQuantities = LENGTH_QUANTITIES.filter((quantity) => rows[0][quantity]);
   if (printedQuantities.every((quantity) => isSameValue(rows[0][quantity], labelled[quantity])))

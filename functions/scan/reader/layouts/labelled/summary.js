@@ -1,13 +1,24 @@
 import { isInRange, RANGES } from '@bowball/domain';
 import { CONFIDENCE } from '../../../readings.js';
+import { median } from '../../statistics.js';
 import { completeReadings, isConsistent, isSameValue, setConfidence } from '../figures/agreement.js';
+import { getHeight } from '../figures/bounds.js';
 import { isFigure } from '../figures/tokens.js';
 import { pairLabels } from './pairLabels.js';
-import { findUnitQuantity, parseQuantity } from './vocabulary.js';
+import { findUnitQuantity, parseQuantity, WORK_QUANTITIES } from './vocabulary.js';
 
 // Below the rank of any label: a figure with only a unit can be a title or a chart's axis.
 const UNIT_ONLY_RANK = -2;
+// A headline figure without label or unit counts only where two other figures confirm it.
+const HEADLINE_RANK = -3;
+const MIN_HEADLINE_SCALE = 1.5;
 const MAX_CANDIDATES_PER_QUANTITY = 6;
+
+function inferLabel(figure, elements) {
+  if (figure.unit) return { quantity: findUnitQuantity(figure.unit), rank: UNIT_ONLY_RANK };
+  if (getHeight(figure) < MIN_HEADLINE_SCALE * median(elements.map(getHeight))) return { quantity: 'other' };
+  return { quantity: figure.kind === 'time' ? 'time' : 'distance', rank: HEADLINE_RANK };
+}
 
 /** Lists the readings that a label or a unit names, each with its `quantity`, the most likely first. */
 export function listCandidates(elements) {
@@ -15,8 +26,7 @@ export function listCandidates(elements) {
   return elements
     .filter(isFigure)
     .flatMap((figure) => {
-      const unitLabel = { quantity: findUnitQuantity(figure.unit), rank: UNIT_ONLY_RANK };
-      const label = pairs.find((pair) => pair.figure === figure)?.label ?? unitLabel;
+      const label = pairs.find((pair) => pair.figure === figure)?.label ?? inferLabel(figure, elements);
       const reading = parseQuantity(figure, label);
       return reading ? { ...reading, quantity: label.quantity, rank: label.rank } : [];
     })
@@ -35,9 +45,7 @@ export function chooseReading(candidates, quantity) {
 }
 
 function listConsistentWork(candidates, machine) {
-  const [times, distances, paces] = ['time', 'distance', 'pace'].map((quantity) =>
-    filterCandidates(candidates, quantity),
-  );
+  const [times, distances, paces] = WORK_QUANTITIES.map((quantity) => filterCandidates(candidates, quantity));
   return times
     .flatMap((time) => distances.flatMap((distance) => paces.map((pace) => ({ time, distance, pace }))))
     .filter((work) => isConsistent(work, machine));
@@ -56,7 +64,8 @@ export function chooseWork(candidates, machine) {
   if (alternatives.some((work) => isOtherWorkout(agreed, work))) return null;
   if (agreed) return setConfidence(agreed, CONFIDENCE.verified);
 
-  const [time, distance, pace] = ['time', 'distance', 'pace'].map((name) => chooseReading(candidates, name));
+  const named = candidates.filter(({ rank }) => rank !== HEADLINE_RANK);
+  const [time, distance, pace] = WORK_QUANTITIES.map((quantity) => chooseReading(named, quantity));
   if (!time || !distance) return null;
   const work = completeReadings({ time, distance }, machine, Math.min(time.confidence, distance.confidence));
   if (!isInRange(work.pace.value, RANGES.splitSec)) return null;

@@ -6,6 +6,8 @@ import {
   parseTimeFigure,
 } from '../figures/parseFigures.js';
 
+export const WORK_QUANTITIES = ['time', 'distance', 'pace'];
+
 // `label` matches a label without its qualifiers, spaces and punctuation. `unit` matches a figure's unit.
 const QUANTITIES = {
   time: {
@@ -42,8 +44,6 @@ const OTHER_LABEL =
   /max|minimum|^min[hpsr]|best|fastest|peak|current|target|goal|proj|predict|remain|paceboat|start|^end|week|month|season|lifetime|elev|ascent|descent|length|drive|stroke|cal|energy|watt|power|drag|speed/;
 const OTHER_UNIT = /^(w|k?cal|km\/h|[km]ph|[ap]m|(min)?\/(km|mi|100m?))$/;
 
-const removeSpaces = (text) => text.replaceAll(' ', '');
-
 function getLabelUnit(name) {
   if (/km$|^kilo/.test(name)) return 'km';
   return /mi$|^miles/.test(name) ? 'mi' : undefined;
@@ -55,7 +55,7 @@ function getLabelUnit(name) {
  */
 export function classifyLabel(text) {
   const compactText = text.replace(/[^a-z\d]/g, '');
-  const name = compactText.replace(QUALIFIERS, '');
+  const name = compactText === 'elapsed' ? 'time' : compactText.replace(QUALIFIERS, '');
   const quantity = Object.keys(QUANTITIES).find((key) => QUANTITIES[key].label.test(name));
   if (!quantity) return OTHER_LABEL.test(compactText) ? { quantity: 'other' } : null;
   const rank = Number(PREFERRED_QUALIFIER.test(compactText)) - Number(INCLUSIVE_QUALIFIER.test(compactText));
@@ -68,7 +68,7 @@ export function findUnitQuantity(unit) {
 
 /** Returns `text` as a unit, or null if it is none. */
 export function parseUnit(text) {
-  const unit = removeSpaces(text);
+  const unit = text.replaceAll(' ', '');
   return findUnitQuantity(unit) || OTHER_UNIT.test(unit) ? unit : null;
 }
 
