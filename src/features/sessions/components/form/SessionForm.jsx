@@ -7,6 +7,7 @@ import { useConfirm, useEditForm } from '#shared/hooks';
 import { useServices } from '#shared/services';
 import { saveRecord, selectDistanceUnit } from '#shared/state';
 import { toOptions } from '#shared/utils';
+import { useDraftRefill } from '../../hooks/useDraftRefill.js';
 import { createSessionFormSchema } from '../../utils/formSchema.js';
 import { applyDraftDefaults, toFormValues } from '../../utils/formValues.js';
 import { describeMismatch } from '../../utils/mismatch.js';
@@ -41,14 +42,15 @@ export function SessionForm({ title, draft = {}, uncertainFields = [], header })
     else navigation.replace('Result', { sessionId: session.id, isNew: true });
   }
 
+  const draftValues = toFormValues(initialSession, distanceUnit);
   const editForm = useEditForm({
     schema: createSessionFormSchema({ initialSession, distanceUnit, clock }),
-    values: toFormValues(initialSession, distanceUnit),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: draftValues,
     isPrefilled: draft.source === 'scan' && !draft.id,
     onSave: saveSession,
     onSaved: openResult,
   });
+  useDraftRefill(editForm.form, draftValues);
 
   const getFieldProps = (name) => ({ name, isUncertain: uncertainFields.includes(name) });
 
