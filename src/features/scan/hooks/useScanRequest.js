@@ -4,6 +4,7 @@ import { playHaptic } from '#shared/haptics';
 import { useServices } from '#shared/services';
 import { cancelPendingScan, clearPendingScan, requestScan } from '../scanThunks.js';
 import { preparePhoto } from '../utils/preparePhoto.js';
+import { ScanError } from '../utils/scanProblems.js';
 
 const IDLE = { isReading: false, request: null, problem: null };
 
@@ -54,7 +55,8 @@ export function useScanRequest({ previousScan, onScanned }) {
     } catch (error) {
       if (signal.aborted) return;
       playHaptic('error');
-      setState(({ request }) => ({ ...IDLE, request, problem: error.reason }));
+      const problem = error instanceof ScanError ? error.reason : 'unexpected';
+      setState(({ request }) => ({ ...IDLE, request, problem }));
     }
   }
 

@@ -21,7 +21,7 @@ export const SCAN_PROBLEMS = {
   offline: {
     icon: 'offline',
     title: 'Scanning needs a connection',
-    message: 'Enter the result by hand, or photograph the monitor now and scan it from your library later.',
+    message: 'Enter the result by hand, or take a photo with your camera app and scan it later.',
   },
   offlineWithPhoto: {
     icon: 'offline',
@@ -37,6 +37,7 @@ export const SCAN_PROBLEMS = {
     action: 'retry',
     isUnanswered: true,
   },
+  unexpected: { title: 'Something went wrong', message: 'Try the photo again, or enter the result by hand.' },
   storageFailed: { title: "Couldn't start the scan", message: SAVE_FAILED_MESSAGE, action: 'retry' },
   cameraDenied: {
     icon: 'camera',

@@ -41,8 +41,8 @@ export function PaywallScreen({ navigation }) {
         <AppText variant="supporting">{subscription.message}</AppText>
       </View>
       <ListCard>
-        <ListRow icon="camera" title="Unlimited scans" subtitle="Every split and interval, with no typing" />
-        <ListRow icon="target" title="Target splits" subtitle="For every piece, from your own results" />
+        <ListRow icon="camera" title="Unlimited scans" subtitle="Every split, with no typing" />
+        <ListRow icon="target" title="Target splits" subtitle="Based on your own results" />
       </ListCard>
       {isPro ? (
         <AppText variant="footnote">

@@ -18,7 +18,7 @@ const TABLE_ROWS = [
 export function MonitorIllustration() {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 240 240">
-      <Rect x={14} y={14} width={212} height={212} rx={10} fill={colors.field} stroke={colors.outline} />
+      <Rect x={14} y={14} width={212} height={212} rx={6} fill={colors.field} stroke={colors.outline} />
       <Path d="M28 96h184M28 122h184" stroke={colors.strongOutline} />
       <G fontFamily={fontFamilies.mono} fontSize={FONT_SIZE}>
         <Text x={LEFT_EDGE} y={42} fill={colors.captionText}>

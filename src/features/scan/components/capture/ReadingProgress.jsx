@@ -7,6 +7,7 @@ import { usePhotoUri } from '../../hooks/usePhotoUri.js';
 
 const SWEEP_DURATION_MS = 1400;
 const REPEAT_FOREVER = -1;
+const BACKDROP_BLUR_RADIUS = 24;
 
 export function ReadingProgress({ imageRef }) {
   const uri = usePhotoUri(imageRef);
@@ -20,7 +21,16 @@ export function ReadingProgress({ imageRef }) {
   return (
     <>
       <View aria-hidden style={[surfaces.card, styles.photoFrame]}>
-        {uri && <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />}
+        {uri && (
+          <>
+            <Image
+              source={{ uri }}
+              blurRadius={BACKDROP_BLUR_RADIUS}
+              style={[StyleSheet.absoluteFill, styles.backdrop]}
+            />
+            <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          </>
+        )}
         <Animated.View style={[StyleSheet.absoluteFill, styles.sweep, sweepStyle]} />
       </View>
       <View accessible role="status" aria-live="polite" style={[layout.centered, layout.stack]}>
@@ -35,5 +45,6 @@ export function ReadingProgress({ imageRef }) {
 
 const styles = StyleSheet.create({
   photoFrame: { flex: 1, overflow: 'hidden' },
+  backdrop: { opacity: 0.4 },
   sweep: { backgroundColor: colors.backdrop, borderTopColor: colors.personalBest, borderTopWidth: 2 },
 });

@@ -13,7 +13,7 @@ const FIRST_PAGE_TEXT = {
 };
 const NEXT_PAGE_TEXT = {
   title: 'Photograph the next page',
-  message: "Scroll down on the monitor. Rows can overlap, and extra pages don't use a scan.",
+  message: "Scroll to the other rows on the monitor. It's fine if the pages overlap.",
 };
 
 export function ScanGuide({ isNextPage }) {
