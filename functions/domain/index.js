@@ -57,7 +57,7 @@ export {
   toPieceKey,
 } from './pieces.js';
 export { buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from './plan.js';
-export { createDraftFromPlan, getPlannedPieceKey, parsePlannedOutline } from './plannedWork.js';
+export { createDraftFromPlan, getPlannedPieceKey } from './plannedWork.js';
 export { ERROR_REASONS, PUSH_OUTCOMES, RECEIPT_ERROR_REASONS, SCAN_ERROR_REASONS } from './protocol.js';
 export { intervalSchema, parseRecord } from './recordSchemas.js';
 export {

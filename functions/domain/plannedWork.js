@@ -8,7 +8,7 @@ import { computeDurationSec } from './split.js';
 const NOMINAL_SPLIT_SEC = 120;
 
 /** Rowers often name a session by its outline, so the title is parsed when the outline is blank. */
-export function parsePlannedOutline({ intervalOutline, title, type }) {
+function parsePlannedOutline({ intervalOutline, title, type }) {
   return parseOutline(intervalOutline.trim() || title, type);
 }
 

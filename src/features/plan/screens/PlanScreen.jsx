@@ -11,8 +11,8 @@ import { hasLoad } from '../utils/loadChart.js';
 export function PlanScreen({ navigation }) {
   const today = useToday();
   const weeks = useSelector((state) => selectPlanWeeks(state, today));
-  // The later weeks start off screen, so they render after the tab has opened.
-  const renderedWeekCount = useDeferredValue(weeks.length, 1);
+  // Deferred, so that the weeks off screen delay neither opening the tab nor a save on another screen.
+  const deferredWeeks = useDeferredValue(weeks, weeks.slice(0, 1));
   const openEditor = () => navigation.navigate('PlannedSessionEdit');
 
   return (
@@ -31,7 +31,7 @@ export function PlanScreen({ navigation }) {
           <Button label="Add a session" isCompact onPress={openEditor} />
         </EmptyState>
       )}
-      {weeks.slice(0, renderedWeekCount).map((week) => (
+      {deferredWeeks.map((week) => (
         <WeekSection key={week.weekStart} week={week} today={today} />
       ))}
       <LaterSection today={today} />
