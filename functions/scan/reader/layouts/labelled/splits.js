@@ -33,7 +33,13 @@ function listInterpretations(rows) {
   );
 }
 
-function addsUpTo(total, rows, machine) {
+function hasPossibleSpeed(row, machine) {
+  const { time, distance } = completeReadings(row, machine);
+  const { pace } = completeReadings({ time, distance }, machine);
+  return isInRange(pace.value, RANGES.splitSec);
+}
+
+function isSumOf(total, rows, machine) {
   const records = rows.map((row) => toRowRecord(completeReadings(row, machine)));
   return matchesTotals(records, toSummaryRecord(total));
 }
@@ -46,7 +52,9 @@ export function findTotalRow(tableRows, labelled, machine) {
   const rows = tableRows.map(({ cells }) => cells);
   const isSumOfOthers = (total) => {
     const others = rows.filter((row) => row !== total);
-    return others.length > 1 && listInterpretations(others).some((own) => addsUpTo(total, own, machine));
+    const isMatch = (own) =>
+      own.every((row) => hasPossibleSpeed(row, machine)) && isSumOf(total, own, machine);
+    return others.length > 1 && listInterpretations(others).some(isMatch);
   };
   const namedTotal = tableRows.find(({ kind }) => kind === 'total');
   if (namedTotal) return namedTotal.cells;
@@ -54,12 +62,6 @@ export function findTotalRow(tableRows, labelled, machine) {
   if (printedQuantities.every((quantity) => isSameValue(rows[0][quantity], labelled[quantity])))
     return rows[0];
   return [rows[0], rows.at(-1)].find(isSumOfOthers);
-}
-
-function scoreRow(row, machine) {
-  const { time, distance } = completeReadings(row, machine);
-  const { pace } = completeReadings({ time, distance }, machine);
-  return Number(isConsistent(row, machine)) + Number(isInRange(pace.value, RANGES.splitSec));
 }
 
 /** True when all rows but the last, which can be cut short, have one time or one distance. */
@@ -80,16 +82,16 @@ function verifyRow(row, machine, isComplete) {
   return { ...row, ...completeReadings(printed, machine, computedConfidence) };
 }
 
+function scoreInterpretation(rows, total, machine) {
+  const countRows = (predicate) => rows.filter((row) => predicate(row, machine)).length;
+  const totalsScore = isSumOf(total, rows, machine) ? rows.length : 0;
+  return countRows(isConsistent) + countRows(hasPossibleSpeed) + Number(hasEqualLengths(rows)) + totalsScore;
+}
+
 /** Returns the `rows` with their own lengths and confidences, and whether they add up to `total`. */
 export function resolveSplits(printedRows, total, machine) {
-  const rows = maxBy(
-    listInterpretations(printedRows),
-    (own) =>
-      sum(own.map((row) => scoreRow(row, machine))) +
-      Number(hasEqualLengths(own)) +
-      (addsUpTo(total, own, machine) ? own.length : 0),
-  );
-  const isComplete = addsUpTo(total, rows, machine);
+  const rows = maxBy(listInterpretations(printedRows), (own) => scoreInterpretation(own, total, machine));
+  const isComplete = isSumOf(total, rows, machine);
   return { rows: rows.map((row) => verifyRow(row, machine, isComplete)), isComplete };
 }
 
