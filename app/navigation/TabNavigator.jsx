@@ -8,7 +8,7 @@ import { usePendingPhoto } from '#features/scan';
 import { useEntitlementRefresh } from '#features/subscription';
 import { Icon } from '#shared/components';
 import { playHaptic } from '#shared/haptics';
-import { colors, spacing, textStyles } from '#shared/theme';
+import { colors, fontFamilies, spacing, textStyles } from '#shared/theme';
 
 const Tabs = createBottomTabNavigator();
 
@@ -36,7 +36,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: inactiveColor,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: labelStyle,
+        tabBarLabelStyle: { ...labelStyle, fontFamily: fontFamilies.sans },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },
       }}
     >

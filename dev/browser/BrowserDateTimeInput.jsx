@@ -23,6 +23,5 @@ const INPUT_STYLE = {
   padding: `0 ${spacing.sm}px 0 ${spacing.md}px`,
   background: 'none',
   border: 'none',
-  outline: 'none',
   colorScheme: 'dark',
 };

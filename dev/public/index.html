@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* Fields draw their own focus border. */
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

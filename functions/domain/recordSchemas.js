@@ -46,10 +46,11 @@ export const intervalSchema = z
     error: 'An interval needs a time or a distance',
   });
 
-function deriveRowingAverages(session) {
-  if (!isRowingType(session.type)) return { ...session, avgSplitSec: null, avgRateSpm: null };
-  const { durationSec, distanceM } = session;
-  return { ...session, machine: null, avgSplitSec: distanceM && computeSplitSec(durationSec, distanceM) };
+function normalizeFieldsForType(session) {
+  const { type, durationSec, distanceM } = session;
+  const machine = type === 'other' ? session.machine : null;
+  if (!isRowingType(type)) return { ...session, machine, avgSplitSec: null, avgRateSpm: null };
+  return { ...session, machine, avgSplitSec: distanceM && computeSplitSec(durationSec, distanceM) };
 }
 
 function validateAverageSplit({ avgSplitSec }, context) {
@@ -84,7 +85,7 @@ const sessionSchema = createRecordSchema('session', {
   scanId: defaultToNull(fields.id),
   plannedSessionId: defaultToNull(fields.id),
 })
-  .overwrite(deriveRowingAverages)
+  .overwrite(normalizeFieldsForType)
   .superRefine(validateAverageSplit);
 
 const plannedSessionSchema = createRecordSchema('plannedSession', {

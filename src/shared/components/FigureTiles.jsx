@@ -5,8 +5,8 @@ import { Figure } from './Figure.jsx';
 
 const MIN_TILE_WIDTH = 104;
 
-/** A wrapping row of tiles, one for each `{ label, value, unit }` in `figures`. */
-export function FigureTiles({ figures }) {
+/** A wrapping row of tiles, one for each `{ label, value, unit }` in `figures`. A grid has two columns. */
+export function FigureTiles({ figures, isGrid }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[layout.wrap, styles.tiles]}>
@@ -14,7 +14,12 @@ export function FigureTiles({ figures }) {
         <View
           key={label}
           accessible
-          style={[surfaces.card, styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+          style={[
+            surfaces.card,
+            styles.tile,
+            isGrid && styles.gridTile,
+            { minWidth: MIN_TILE_WIDTH * fontScale },
+          ]}
         >
           <Figure value={value} unit={unit} variant="largeFigure" />
           <AppText variant="caption">{label}</AppText>
@@ -33,4 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
+  gridTile: { flexBasis: '45%', paddingHorizontal: 0 },
 });

@@ -19,7 +19,7 @@ export const ICON_PATHS = {
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
   edit: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19 4 20ZM14 6.5l3.5 3.5',
   enlarge: 'M14 4h6v6M20 4l-6.5 6.5M10 20H4v-6M4 20l6.5-6.5',
-  erg: `${createCirclePath(6, 11, 4)}M9 14h13M20 14v5M5 15l-1 4M14 11h4`,
+  erg: `${createCirclePath(5.5, 13.5, 3.8)}M9 15.5h13.5M20.5 15.5V20M4.5 17.3 3.5 20M7.2 10l2-3.5M8 3h4v3.5H8zM14.5 12.5h4`,
   export: 'M12 15V4M8 8l4-4 4 4M4 15v5h16v-5',
   forward: 'M9 5l7 7-7 7',
   goal: 'M5 21V4h13l-3 4.5 3 4.5H5',

@@ -24,7 +24,11 @@ export const radii = { panel: 12, field: 16, card: 20, sheet: 28, round: 999 };
 
 export const sizes = { touchTarget: 44, field: 52, mainButton: 56, icon: 22, smallIcon: 16 };
 
-export const fontFamilies = { mono: 'IBMPlexMono_500Medium', monoBold: 'IBMPlexMono_600SemiBold' };
+export const fontFamilies = {
+  sans: 'System',
+  mono: 'IBMPlexMono_500Medium',
+  monoBold: 'IBMPlexMono_600SemiBold',
+};
 
 /** Adds an alpha channel to a six-digit hex colour. */
 export function applyOpacity(hexColor, opacity) {

@@ -9,7 +9,7 @@ import { selectDistanceUnit } from '#shared/state';
 import { colors, effortColors, layout, radii, spacing } from '#shared/theme';
 import { formatDay, joinDetails } from '#shared/utils';
 import { usePbKeys } from '../hooks/usePbKeys.js';
-import { listMainFigures } from '../utils/figures.js';
+import { listCardFigures } from '../utils/figures.js';
 import { formatSessionType, formatWorkout } from '../utils/workout.js';
 
 export const SessionCard = memo(function SessionCard({ session }) {
@@ -17,10 +17,6 @@ export const SessionCard = memo(function SessionCard({ session }) {
   const today = useToday();
   const distanceUnit = useSelector(selectDistanceUnit);
   const isPb = usePbKeys(session.id).length > 0;
-  const title = formatWorkout(session, distanceUnit);
-  const figures = listMainFigures(session, distanceUnit).filter(
-    ({ value, unit }) => `${value} ${unit}` !== title,
-  );
 
   return (
     <Card
@@ -30,7 +26,7 @@ export const SessionCard = memo(function SessionCard({ session }) {
     >
       <View style={layout.columns}>
         <View style={layout.fill}>
-          <AppText variant="strong">{title}</AppText>
+          <AppText variant="strong">{formatWorkout(session, distanceUnit)}</AppText>
           <AppText variant="footnote">
             {joinDetails(formatSessionType(session), formatDay(session.localDate, today))}
           </AppText>
@@ -39,7 +35,7 @@ export const SessionCard = memo(function SessionCard({ session }) {
         <EffortTag rpe={session.rpe} />
       </View>
       <View style={[layout.wrap, styles.capsules]}>
-        {figures.map(({ label, value, unit }) => (
+        {listCardFigures(session, distanceUnit).map(({ label, value, unit }) => (
           <Figure key={label} value={value} unit={unit} variant="tinyFigure" style={styles.capsule} />
         ))}
       </View>

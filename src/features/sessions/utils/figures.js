@@ -11,6 +11,8 @@ import {
 } from '@bowball/domain';
 import { inferPieceKey } from './workout.js';
 
+const MAX_CARD_FIGURES = 3;
+
 /** Distance, time, split and rate as `{ label, value, unit }`, without those that the session lacks. */
 export function listMainFigures(session, distanceUnit) {
   const { type, durationSec, distanceM, avgSplitSec, avgRateSpm } = session;
@@ -42,10 +44,24 @@ export function listSecondaryFigures(session, distanceUnit) {
   ].filter(Boolean);
 }
 
+/** The label of the figure that was set before a continuous piece, and so is in its name. */
+function getPresetLabel(session) {
+  if (session.structure === 'intervals') return null;
+  return parsePieceKey(inferPieceKey(session)).distanceM ? 'Distance' : 'Time';
+}
+
+/** The figures that fit on one line of a card, without the one in its title. */
+export function listCardFigures(session, distanceUnit) {
+  const presetLabel = getPresetLabel(session);
+  const load = { label: 'Load', value: String(Math.round(computeLoad(session))), unit: 'load' };
+  return [...listMainFigures(session, distanceUnit), load]
+    .filter((figure) => figure.label !== presetLabel)
+    .slice(0, MAX_CARD_FIGURES);
+}
+
 /** The figure that rowers quote: the split of intervals, the metres of a timed piece, otherwise the time. */
 export function chooseHeadlineFigure(session, mainFigures) {
   const findFigure = (label) => mainFigures.find((figure) => figure.label === label);
   if (session.structure === 'intervals') return findFigure('Split') ?? findFigure('Time');
-  const isTimedPiece = 'durationSec' in parsePieceKey(inferPieceKey(session));
-  return (isTimedPiece && findFigure('Distance')) || findFigure('Time');
+  return (getPresetLabel(session) === 'Time' && findFigure('Distance')) || findFigure('Time');
 }

@@ -21,6 +21,8 @@ const intervalValuesSchema = z
   })
   .pipe(intervalSchema);
 
+const intervalListSchema = z.array(intervalValuesSchema);
+
 const DISTANCE_SCHEMAS = {
   m: fieldSchemas.distanceM,
   km: z
@@ -37,7 +39,7 @@ function createValuesSchema(distanceUnit) {
     avgSplitSec: createDurationTextSchema(fieldSchemas.splitSec),
     avgRateSpm: createIntegerTextSchema(fieldSchemas.rateSpm),
     rpe: fieldSchemas.rpe,
-    intervals: z.array(intervalValuesSchema),
+    intervals: intervalListSchema,
     restM: createDistanceTextSchema(fieldSchemas.restM),
     heartRateBpm: createIntegerTextSchema(fieldSchemas.heartRateBpm),
     dragFactor: createIntegerTextSchema(fieldSchemas.dragFactor),
@@ -56,7 +58,7 @@ function clearHiddenFields(values) {
   return {
     ...values,
     ...(!isRowing && { avgSplitSec: '', avgRateSpm: '' }),
-    ...(!hasRest && { restM: '' }),
+    ...(!hasRest && { restM: '', restSec: null }),
     ...(!hasDragFactor(values.type) && { dragFactor: '' }),
     intervals: values.intervals.map((interval) => ({
       ...interval,
@@ -67,17 +69,21 @@ function clearHiddenFields(values) {
 }
 
 /** The total work of the interval rows as typed so far. Totals are null while a row is invalid. */
-export function sumIntervalValues(intervalValues) {
-  return sumIntervalWork(z.array(intervalValuesSchema).safeParse(intervalValues).data ?? []);
+export function sumIntervalValues(values) {
+  const { intervals } = clearHiddenFields(values);
+  return sumIntervalWork(intervalListSchema.safeParse(intervals).data ?? []);
+}
+
+function areDifferent(typedTotal, rowTotal) {
+  return typedTotal !== null && rowTotal !== null && typedTotal !== rowTotal;
 }
 
 // Blank totals come from the rows, unless a typed total shows that the rows are incomplete.
 function resolveWork({ durationSec, distanceM, avgSplitSec, intervals }) {
   const rowTotals = sumIntervalWork(intervals);
-  const areRowsComplete =
-    (durationSec ?? rowTotals.durationSec) === (rowTotals.durationSec ?? durationSec) &&
-    (distanceM ?? rowTotals.distanceM) === (rowTotals.distanceM ?? distanceM);
-  const fallback = areRowsComplete ? rowTotals : {};
+  const hasMissingRows =
+    areDifferent(durationSec, rowTotals.durationSec) || areDifferent(distanceM, rowTotals.distanceM);
+  const fallback = hasMissingRows ? {} : rowTotals;
   return completeWork({
     durationSec: durationSec ?? fallback.durationSec,
     distanceM: distanceM ?? fallback.distanceM,

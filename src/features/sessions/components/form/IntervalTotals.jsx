@@ -1,7 +1,7 @@
 import { formatDistance, formatDuration, parseDistance, parseDuration } from '@bowball/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { AppText, Banner } from '#shared/components';
-import { sumIntervalValues } from '../../utils/formSchema.js';
+import { useRowTotals } from '../../hooks/useRowTotals.js';
 import { formatDistanceInput } from '../../utils/formValues.js';
 
 // A monitor rounds each row, so their sum can miss its summary by this much for each row.
@@ -10,11 +10,11 @@ const ROW_TOLERANCE = { durationSec: 0.2, distanceM: 1 };
 /** Shows what the rows add up to, and offers to replace session totals that differ from it. */
 export function IntervalTotals({ distanceUnit }) {
   const { setValue } = useFormContext();
-  const [intervals, durationText, distanceText] = useWatch({
-    name: ['intervals', 'durationSec', 'distanceM'],
+  const [durationText, distanceText] = useWatch({
+    name: ['durationSec', 'distanceM'],
   });
-  const rowTotals = sumIntervalValues(intervals);
-  const { durationSec, distanceM, splitSec } = rowTotals;
+  const rowTotals = useRowTotals();
+  const { durationSec, distanceM, splitSec, rowCount } = rowTotals;
   if (!durationSec && !distanceM) return null;
 
   const sessionTotals = {
@@ -25,7 +25,7 @@ export function IntervalTotals({ distanceUnit }) {
     ([field, tolerance]) =>
       sessionTotals[field] &&
       rowTotals[field] &&
-      Math.abs(sessionTotals[field] - rowTotals[field]) > tolerance * intervals.length,
+      Math.abs(sessionTotals[field] - rowTotals[field]) > tolerance * rowCount,
   );
 
   function applyRowTotals() {

@@ -22,7 +22,7 @@ import { SummaryFields } from './SummaryFields.jsx';
  * it is the session to edit. When `draft` changes, only fields that the user has not edited follow it.
  * `uncertainFields` lists the field paths to highlight, and `header` is shown above the fields.
  */
-export function SessionForm({ title, draft = {}, uncertainFields = [], header }) {
+export function SessionForm({ draft = {}, uncertainFields = [], header, ...screenProps }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -55,7 +55,7 @@ export function SessionForm({ title, draft = {}, uncertainFields = [], header })
   const getFieldProps = (name) => ({ name, isUncertain: uncertainFields.includes(name) });
 
   return (
-    <FormScreen title={title} editForm={editForm}>
+    <FormScreen editForm={editForm} {...screenProps}>
       {header}
       <ChoiceField {...getFieldProps('type')} label="Type" options={toOptions(SESSION_TYPE_LABELS)} />
       <SummaryFields getFieldProps={getFieldProps} distanceUnit={distanceUnit} />

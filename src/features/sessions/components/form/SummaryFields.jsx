@@ -3,17 +3,17 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, DurationField, NumberField } from '#shared/components';
 import { layout, spacing } from '#shared/theme';
+import { useRowTotals } from '../../hooks/useRowTotals.js';
 import { useWorkAutofill } from '../../hooks/useWorkAutofill.js';
-import { sumIntervalValues } from '../../utils/formSchema.js';
 import { formatDistanceInput } from '../../utils/formValues.js';
 import { describeMismatch, MISMATCH_TITLE } from '../../utils/mismatch.js';
 
 const WORK_FIELD_NAMES = { durationSec: 'durationSec', distanceM: 'distanceM', splitSec: 'avgSplitSec' };
 
 export function SummaryFields({ getFieldProps, distanceUnit }) {
-  const [type, intervals] = useWatch({ name: ['type', 'intervals'] });
+  const type = useWatch({ name: 'type' });
   const { work, handleEdit } = useWorkAutofill(WORK_FIELD_NAMES, { durationUnit: 'minutes', distanceUnit });
-  const rowTotals = sumIntervalValues(intervals);
+  const rowTotals = useRowTotals();
   const isRowing = isRowingType(type);
   const mismatch = isRowing && describeMismatch(work, distanceUnit);
 

@@ -21,7 +21,7 @@ export function ComparisonCard({ session, distanceUnit }) {
         <ListRow
           icon="chart"
           title={describeDifference(session, previous, distanceUnit)}
-          subtitle={`${formatDate(previous.localDate)}: ${result}, a ${formatDuration(previous.avgSplitSec)} split`}
+          subtitle={`${result} on ${formatDate(previous.localDate)}`}
           onPress={() => navigation.push('Result', { sessionId: previous.id })}
         />
       </ListCard>

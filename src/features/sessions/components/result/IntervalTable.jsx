@@ -1,14 +1,9 @@
-import {
-  formatDistance,
-  formatDuration,
-  formatShortDuration,
-  getIntervalWork,
-  isRowingType,
-} from '@bowball/domain';
+import { formatDuration, formatShortDuration, getIntervalWork, isRowingType } from '@bowball/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ListCard } from '#shared/components';
 import { colors, spacing } from '#shared/theme';
 import { joinDetails } from '#shared/utils';
+import { formatDistanceInput } from '../../utils/formValues.js';
 
 const EMPTY_CELL = '–';
 // The columns cannot wrap, so they follow the system text size only as far as a phone's width allows.
@@ -19,9 +14,9 @@ function listColumns(type, distanceUnit) {
     { field: 'durationSec', heading: 'Time', flex: 8, format: formatDuration },
     {
       field: 'distanceM',
-      heading: 'Dist',
-      flex: 9,
-      format: (metres) => formatDistance(metres, distanceUnit),
+      heading: distanceUnit,
+      flex: 6.5,
+      format: (metres) => formatDistanceInput(metres, distanceUnit),
     },
   ];
   const rowingColumns = [
