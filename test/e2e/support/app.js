@@ -78,3 +78,13 @@ export async function logSession(page, { type = 'Erg', fields, rpe }) {
   await getButton(page, 'Save').click();
   await page.getByRole('heading', { name: 'Result' }).waitFor();
 }
+
+/** Waits for views that measure their own size to render, and for transitions to end. */
+export function waitForRender(page) {
+  return page.evaluate(async () => {
+    const LAYOUT_FRAME_COUNT = 5;
+    for (let frame = 0; frame < LAYOUT_FRAME_COUNT; frame++) await new Promise(requestAnimationFrame);
+    const transitions = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations === 1);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
+  });
+}

@@ -14,3 +14,5 @@ export const LAUNCH_OPTIONS = {
 };
 
 export const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
