@@ -1,4 +1,5 @@
-import { beforeAll, beforeEach, expect, test } from '@jest/globals';
+import { afterEach, beforeAll, beforeEach, expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLastNotificationResponse, requestPermissionsAsync } from 'expo-notifications';
 import { SCREENS_BY_APP_STATUS } from '../../app/navigation/screens.js';
@@ -16,6 +17,8 @@ beforeAll(() => storeFirebaseUser(readSettings().firebase));
 beforeEach(async () => {
   records = await storeSampleLog();
 });
+
+afterEach(() => AsyncStorage.clear());
 
 function getHeading(name) {
   return screen.getByRole('heading', { name });

@@ -37,7 +37,6 @@ export async function storeSampleLog() {
   };
 
   const { storage } = await openAccountStorage(services, UID);
-  await storage.removeAllData();
   await storage.writeEntries(records.map((record) => ({ record, isSynced: true })));
   await storage.writeSyncState({ cursor: records.length, lastSyncedAt: now });
   await storage.writeServerState({ account, serverOffsetMs: 0 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, toInstant, toLocalDate, toLocalTime } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   exceedsNotificationLimit,
   getLogTonightDate,
