@@ -46,7 +46,8 @@ export function applyImport({ records, settings }, { onProgress } = {}) {
     const replacedSettings = settings.map(({ id }) => selectRecordsById(getState())[id]);
     const markedRecords = records.map((record) => ({ ...record, importedAt }));
     await dispatch(importRecords(markedRecords, { onProgress }));
-    await dispatch(saveRecords(settings));
+    // Merging keeps the fields that a backup omits.
+    await dispatch(saveRecords(settings.map((record, index) => ({ ...replacedSettings[index], ...record }))));
     return { importedAt, replacedSettings };
   };
 }

@@ -18,15 +18,20 @@ export function getActivityKey({ type, machine }) {
 }
 
 /**
- * Returns `getRowId(session)` for the rows of one file that have no id of their own. The id hashes
- * parsed wall-clock values, so it is independent of the time zone and of the file's formatting.
- * Equal rows are numbered, so a file with two of them gives two sessions.
+ * Returns `assignId(session, statedId)` for the rows of one file. A row keeps the id that it states,
+ * unless a different row already has it, as after copying a row. Any other row gets a hash of its
+ * parsed wall-clock values, which is independent of the time zone and of the file's formatting.
+ * Equal rows without ids are numbered, so a file with two of them gives two sessions.
  */
-export function createRowIdGenerator() {
+export function createIdAssigner() {
+  const rowKeyByStatedId = new Map();
   const countByRowKey = new Map();
-  return function getRowId(session) {
+  return function assignId(session, statedId) {
     const { localDate, localTime, durationSec, distanceM } = session;
     const rowKey = [getActivityKey(session), localDate, localTime, durationSec, distanceM].join('|');
+    if (statedId && !rowKeyByStatedId.has(statedId)) rowKeyByStatedId.set(statedId, rowKey);
+    if (rowKeyByStatedId.get(statedId) === rowKey) return statedId;
+
     const occurrence = (countByRowKey.get(rowKey) ?? 0) + 1;
     countByRowKey.set(rowKey, occurrence);
     return createNameBasedId(`${rowKey}|${occurrence}`, ROW_ID_NAMESPACE);

@@ -17,7 +17,7 @@ const ACTIVITY_PATTERNS = [
   [/^bike\b/, { type: 'other', machine: 'bike' }],
   [/^ski\b/, { type: 'other', machine: 'ski' }],
   [
-    /\b(?:other|(?:watt)?bik(?:e|ing)|cycl\w+|ride|spin\w*|ski(?:ing)?|run\w*|jog\w*|walk\w*|hik\w+|swim\w*|yoga|kayak\w*|canoe\w*)\b/,
+    /\b(?:other|(?:watt)?bik(?:e|ing)|cycl\w+|ride|spin\w*|ski(?:ing)?|run(?:ning)?(?!-)|jog\w*|walk\w*|hik\w+|swim\w*|yoga|kayak\w*|canoe\w*)\b/,
     { type: 'other' },
   ],
 ];

@@ -8,7 +8,7 @@ const SECONDS_PER_UNIT = {
   hours: SECONDS_PER_HOUR,
   days: 24 * SECONDS_PER_HOUR,
 };
-const CLOCK_PATTERN = /^(\d+):(\d{2})(?::(\d{1,2})([.,]0+)?)? ?(?:([ap])m)?$/;
+const CLOCK_PATTERN = /^(\d+):(\d{2})(?::(\d{1,2}))? ?(?:([ap])m)?$/;
 // A spreadsheet stores a time as a fraction of a day, and writes that when the cell has no format.
 const DAY_FRACTION_PATTERN = /^0[.,]\d{4,}$|e-\d+$/;
 
@@ -34,14 +34,13 @@ function listNumberDurations(text, units) {
 }
 
 // A spreadsheet takes a typed 20:30 for a time of day and saves it as `20:30:00` or `8:30:00 PM`.
-function listClockSpellings([firstPart, secondPart, thirdPart, zeroFraction, meridiem], leadingUnit) {
+function listClockSpellings([firstPart, secondPart, thirdPart, meridiem], leadingUnit) {
   const pair = `${toHourOfDay(firstPart, meridiem)}:${secondPart}`;
   if (thirdPart === undefined) return leadingUnit === 'hours' ? [`${pair}:00`, pair] : [pair, `${pair}:00`];
 
   const asHours = `${pair}:${thirdPart}`;
   const tenths = String(Number(thirdPart));
-  const canBeMinutes = zeroFraction ? tenths === '0' : tenths.length === 1;
-  return canBeMinutes ? [asHours, `${pair}.${tenths}`] : [asHours];
+  return tenths.length === 1 ? [asHours, `${pair}.${tenths}`] : [asHours];
 }
 
 /** Rewrites `7.20` as `7:20`, or returns null. A spreadsheet drops the last zero, which gives `7.2`. */

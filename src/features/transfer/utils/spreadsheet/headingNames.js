@@ -18,7 +18,7 @@ export const NAMES_BY_FIELD = {
   activity: ['machine', 'equipment', 'sport', 'activity', 'type', 'mode', 'erg water', 'boat'],
   description: ['description', 'workout', 'session', 'piece', 'title'],
   structure: ['structure'],
-  intervals: ['intervals'],
+  intervals: ['intervals', 'reps'],
   notes: ['notes', 'note', 'comments', 'comment', 'remarks'],
   logId: ['log id', 'id'],
   recordId: ['bowball id'],

@@ -28,12 +28,13 @@ export function createLayout({ delimiter, headings, rows }) {
   return { origin, columns, columnCount: headings.length, delimiter };
 }
 
-function detectOrigin(headings, { recordId, age, weightClass }) {
+function detectOrigin(headings, { recordId, time, distance, split, age, weightClass }) {
   if (recordId) return 'bowball';
   const hasConcept2Heading = headings.some((heading) =>
     CONCEPT2_HEADING_PATTERN.test(normalizeCell(heading)),
   );
-  return hasConcept2Heading || (age && weightClass) ? 'concept2' : 'custom';
+  const has2015Header = time && distance && split && age && weightClass;
+  return hasConcept2Heading || has2015Header ? 'concept2' : 'custom';
 }
 
 // In a rower's own spreadsheet, a plain "Time" is either the duration or the time of day.

@@ -4,17 +4,15 @@ import {
   formatDuration,
   hasSplitMismatch,
   IMPORT_TIMESTAMP,
-  isInRange,
   parseRecord,
-  RANGES,
   toInstant,
 } from '@bowball/domain';
-import { parseActivity } from '../cells/activities.js';
 import { parseTimeOfDay } from '../cells/dates.js';
 import { parseGroupedNumber } from '../cells/numbers.js';
 import { quoteCell } from '../cells/text.js';
 import { toConcept2Id } from '../sessionIdentity.js';
 import { fromWallClockMs, getElapsedMs, toWallClockMs } from '../wallClock.js';
+import { readActivity } from './activity.js';
 import { resolveDateTime } from './dateOrder.js';
 import { describeNoteProblem, readDetails } from './details.js';
 import { readStructure } from './structure.js';
@@ -33,9 +31,9 @@ export function readRow(row, context) {
   const work = readWork(row, activity, context);
   if (work.error) return work;
   if (!work.durationSec) return { error: 'No time' };
-  if (!isInRange(work.durationSec, RANGES.durationSec)) {
-    return { error: fieldSchemas.durationSec.safeParse(work.durationSec).error.issues[0].message };
-  }
+  // Validated before the record, because the start time is computed from it.
+  const durationError = fieldSchemas.durationSec.safeParse(work.durationSec).error;
+  if (durationError) return { error: durationError.issues[0].message };
 
   const { durationSec, distanceM } = work;
   const workout = { ...activity, durationSec, distanceM, ...readStructure(row, work, context.origin) };
@@ -43,7 +41,7 @@ export function readRow(row, context) {
   const { record, error } = parseRecord({
     ...session,
     ...readDetails(row, context.origin),
-    id: readId(row.text, context.origin) ?? context.getRowId(session),
+    id: context.assignId(session, readStatedId(row.text, context.origin)),
     recordType: 'session',
     updatedAt: IMPORT_TIMESTAMP,
     startedAt: toInstant(session.localDate, session.localTime),
@@ -64,15 +62,6 @@ function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
   return { ...dateTime, localTime: dateTime.localTime ?? parseTimeOfDay(startTime) };
 }
 
-function readActivity({ cells, text }, origin) {
-  const findActivity = (field) => cells[field]?.map((cell) => parseActivity(cell.text)).find(Boolean);
-  const namedActivity = findActivity('activity');
-  if (namedActivity) return namedActivity;
-  // Concept2's type is always a machine or a sport. A rower's own can be a kind of row ("UT2").
-  const isOtherSport = text.activity && (origin === 'concept2' || !(text.distance || text.split));
-  return findActivity('description') ?? { type: isOtherSport ? 'other' : 'erg' };
-}
-
 // Concept2 gives the time at which a workout ended.
 function getStart(dateTime, workout, origin) {
   if (origin !== 'concept2' || !dateTime.localTime) return dateTime;
@@ -82,7 +71,7 @@ function getStart(dateTime, workout, origin) {
 }
 
 // The ids of a rower's own spreadsheet are not unique across files, so they are ignored.
-function readId({ recordId, logId = '' }, origin) {
+function readStatedId({ recordId, logId = '' }, origin) {
   if (origin === 'bowball') return fieldSchemas.id.safeParse(recordId).data;
   // In exponent notation (4.40E+07) a spreadsheet has dropped digits of the id.
   const number = origin === 'concept2' && !logId.includes('e') && parseGroupedNumber(logId);

@@ -1,5 +1,5 @@
 import { mapInChunks } from '../mapInChunks.js';
-import { createRowIdGenerator } from '../sessionIdentity.js';
+import { createIdAssigner } from '../sessionIdentity.js';
 import { extractFields } from './extractFields.js';
 import { createLayout } from './layout.js';
 import { inferNotation } from './notation.js';
@@ -15,7 +15,7 @@ export async function readSpreadsheet(text, { today, answers, onProgress }) {
     ...inferNotation(rows, layout, answers),
     origin: layout.origin,
     today,
-    getRowId: createRowIdGenerator(),
+    assignId: createIdAssigner(),
   };
 
   const content = { origin: layout.origin, records: [], skipped: [], warnings: [] };

@@ -3,9 +3,10 @@ import { parseDistanceCell } from '../cells/distances.js';
 import { listDurations } from '../cells/durations.js';
 import { parseIntervalList } from '../formats/intervalList.js';
 
+const OUTLINE_FIELDS = ['description', 'intervals', 'structure', 'activity'];
+const SINGLE_REPETITION_PATTERN = /^1 ?[x×] ?[^x×+]+$|^v[\d:].*\.\.\.1\b/;
 // `8x500m/0:30r` has the count first. `v500m/2:00r...5` names one repetition and has the count last.
-const FIXED_COUNT_PATTERN = /(?<![\d.:])(\d+) ?[x×*] ?\(?[\d:]/;
-const VARIABLE_COUNT_PATTERN = /^v[\d:].*\.\.\.(\d+)/;
+const REPETITIONS_PATTERN = /\d[a-z']{0,3} ?[x×*] ?\(?[\d:]|^v[\d:].*\.\.\.\d|interval/;
 // Undefined rest (`/r`) and the machine's name are not part of the outline notation.
 const CONCEPT2_SUFFIX_PATTERN = /(?:\/r)?(?: (?:row|ski|bike)(?:erg)?)?$/;
 const LEADING_OUTLINE_PATTERN = /^\d+ ?[x×] ?[\d:.]+ ?(?:min|km|[km'])?/i;
@@ -20,28 +21,23 @@ export function readStructure(row, work, origin) {
     return { ...rest, structure: row.text.structure, intervals: parseIntervalList(row.text.intervals ?? '') };
   }
 
-  const texts = ['description', 'intervals', 'structure', 'activity'].flatMap((field) =>
-    (row.cells[field] ?? []).map((cell) => cell.text),
-  );
-  const outline = texts.find(countRepetitions);
-  if (outline && countRepetitions(outline) === 1 && !outline.includes('+')) {
+  const texts = OUTLINE_FIELDS.flatMap((field) => row.cells[field] ?? []).map((cell) => cell.text);
+  if (SINGLE_REPETITION_PATTERN.test(row.text.description ?? '')) {
     const interval = { workSec: work.durationSec, workM: work.distanceM, restSec: rest.restSec ?? 0 };
     return { ...rest, structure: 'intervals', intervals: [interval] };
   }
 
-  // A note can mention another workout, so its outline counts only when it adds up to the totals.
-  const [noteOutline] = (origin === 'custom' && LEADING_OUTLINE_PATTERN.exec(row.notes.trim())) || [];
-  const intervals = listStatedIntervals(outline ?? noteOutline, work);
-  const hasIntervals =
-    outline ||
-    intervals.length > 1 ||
+  const isMarkedAsIntervals =
     rest.restSec ||
     rest.restM ||
-    texts.some((text) => text.includes('interval'));
+    hasRepetitionCount(row.text) ||
+    texts.some((text) => REPETITIONS_PATTERN.test(text));
+  const outlines = origin === 'custom' ? [...texts, ...listNoteOutlines(row.notes)] : texts;
+  const intervals = outlines.map((outline) => listStatedIntervals(outline, work)).find(Boolean);
   return {
     ...rest,
-    structure: hasIntervals ? 'intervals' : 'splits',
-    intervals: hasIntervals ? intervals : [],
+    structure: isMarkedAsIntervals || intervals ? 'intervals' : 'splits',
+    intervals: intervals ?? [],
   };
 }
 
@@ -55,15 +51,21 @@ function readRest({ restTime: [timeCell] = [], restDistance: [distanceCell] = []
   };
 }
 
-function countRepetitions(text) {
-  const [, count = 0] = VARIABLE_COUNT_PATTERN.exec(text) ?? FIXED_COUNT_PATTERN.exec(text) ?? [];
-  return Number(count);
+function hasRepetitionCount({ intervals }) {
+  return intervals === 'yes' || Number(intervals) > 1;
 }
 
-/** Each interval has only its programmed time or distance: files give no result for one repetition. */
+function listNoteOutlines(notes) {
+  return LEADING_OUTLINE_PATTERN.exec(notes.trim()) ?? [];
+}
+
+/**
+ * The repetitions of `outline`, or null unless they add up to the row's totals. Each has only its
+ * programmed time or distance, because files give no result for one repetition.
+ */
 function listStatedIntervals(outline, { durationSec, distanceM }) {
-  const intervals = outline && parseOutline(outline.replace(CONCEPT2_SUFFIX_PATTERN, ''), 'erg')?.intervals;
-  if (!intervals) return [];
+  const { intervals = [] } = parseOutline(outline.replace(CONCEPT2_SUFFIX_PATTERN, ''), 'erg') ?? {};
+  if (intervals.length < 2) return null;
   const total = sumIntervalWork(intervals);
-  return total.durationSec === durationSec || (distanceM && total.distanceM === distanceM) ? intervals : [];
+  return total.durationSec === durationSec || (distanceM && total.distanceM === distanceM) ? intervals : null;
 }
