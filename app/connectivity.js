@@ -11,7 +11,8 @@ export function createConnectivity() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    isOnline: async () => isStateOnline(await NetInfo.fetch()),
+    // `fetch` returns a cached state, which iOS does not update while the app is in the background.
+    isOnline: async () => isStateOnline(await NetInfo.refresh()),
     subscribe(listener) {
       // NetInfo also reports its first state and changes of detail, such as signal strength.
       let wasOnline = true;

@@ -1,4 +1,3 @@
-import { eraseAccountData } from './erasure.js';
 import { listKeys, removeKeys } from './keyOperations.js';
 import { getAccountKeys } from './keys.js';
 import { readAccount } from './readAccount.js';
@@ -50,7 +49,6 @@ export async function openAccountStorage({ keyValueStore, createId }, uid) {
     writeServerState: (serverState) => writeValues([[keys.serverState, serverState]]),
     writeLocalValue: (name, value) => writeValues([[keys.localValuePrefix + name, value]]),
     removeSyncedData,
-    removeAllData: () => eraseAccountData(keyValueStore, uid),
   };
   return { contents: { ...contents, damagedCount }, storage };
 }

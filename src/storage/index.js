@@ -1,5 +1,5 @@
 export { openAccountStorage } from './accountStorage.js';
 export { readCurrentUser, removeCurrentUser, writeCurrentUser } from './currentUser.js';
-export { finishPendingErasure } from './erasure.js';
+export { eraseAccountData, finishPendingErasure } from './erasure.js';
 export { getAccountKeys } from './keys.js';
 export { migrateStorage } from './migrations.js';

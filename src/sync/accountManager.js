@@ -1,4 +1,5 @@
 import {
+  eraseAccountData,
   finishPendingErasure,
   migrateStorage,
   readCurrentUser,
@@ -32,7 +33,7 @@ export function createAccountManager(services, listeners) {
         onRecordsChange: ifCurrent(listeners.onRecordsChange),
         onStatusChange: ifCurrent(listeners.onStatusChange),
         onLocalValueChange: ifCurrent(listeners.onLocalValueChange),
-        onAccountDeleted: () => closeDeletedAccount(opened).catch(() => {}),
+        onAccountDeleted: () => eraseDeletedAccount(user.uid).catch(() => {}),
       });
       opened.client = client;
       listeners.onOpen({ user, ...snapshot });
@@ -47,15 +48,17 @@ export function createAccountManager(services, listeners) {
     current = null;
     listeners.onClose(reason);
     // Data that cannot be removed stays hidden under its uid, so the sign-out goes ahead.
-    await client?.close({ isAccountDeleted: reason === 'accountDeleted' }).catch(() => {});
+    await client?.close().catch(() => {});
     await removeCurrentUser(keyValueStore).catch(() => {});
   }
 
-  function closeDeletedAccount(opened) {
+  function eraseDeletedAccount(uid) {
     return enqueueTransition(async () => {
-      if (current !== opened) return;
-      await closeAccount('accountDeleted');
-      await backend.signOut();
+      const isSignedIn = current?.user.uid === uid;
+      if (isSignedIn) await closeAccount('accountDeleted');
+      // If this fails, `finishPendingErasure` repeats it at the next start.
+      await eraseAccountData(keyValueStore, uid).catch(() => {});
+      if (isSignedIn) await backend.signOut();
     });
   }
 
@@ -103,15 +106,15 @@ export function createAccountManager(services, listeners) {
     });
   }
 
-  async function deleteAccount(data) {
-    const opened = current;
+  async function deleteAccount() {
+    const client = getClient();
     try {
-      await getClient().callServer('deleteAccount', data);
+      await client.callServer('deleteAccount');
     } catch (error) {
       // This error means that an earlier attempt succeeded and its reply was lost.
       if (!isAccountDeletedError(error)) throw error;
     }
-    await closeDeletedAccount(opened);
+    await eraseDeletedAccount(client.uid);
   }
 
   function getClient() {

@@ -26,15 +26,14 @@ export async function openSyncClient(services, uid, listeners) {
     listeners.onLocalValueChange({ name, value });
   }
 
-  /** Removes the synced data from the phone, or all data if the account has been deleted. */
-  function close({ isAccountDeleted }) {
+  /** Stops syncing and removes the synced data from the phone. */
+  function close() {
     scheduler.stop();
-    return writer.close(() =>
-      isAccountDeleted ? storage.removeAllData() : storage.removeSyncedData(replica.listUnsyncedIds()),
-    );
+    return writer.close(() => storage.removeSyncedData(replica.listUnsyncedIds()));
   }
 
   const client = {
+    uid,
     ...createRecordEditor({ services, replica, connection, scheduler }),
     callServer: connection.callServer,
     requestSync: scheduler.requestSync,

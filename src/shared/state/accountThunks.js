@@ -26,8 +26,8 @@ export function signOut() {
   return (dispatch, getState, { accounts }) => accounts.signOut();
 }
 
-export function deleteAccount(data = {}) {
-  return (dispatch, getState, { accounts }) => accounts.deleteAccount(data);
+export function deleteAccount() {
+  return (dispatch, getState, { accounts }) => accounts.deleteAccount();
 }
 
 /** Syncs in the background. Does nothing when signed out. */

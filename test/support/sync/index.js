@@ -3,6 +3,7 @@ export { createMemoryServer } from './memoryServer.js';
 export { createSignedInPhone, createTestPhone, waitUntilIdle } from './testPhone.js';
 export {
   createPhonePair,
+  createPhoneWithUnsyncedSession,
   delayNextReply,
   listSessionNotes,
   loseNextReply,

@@ -8,6 +8,15 @@ export async function createPhonePair() {
   return [first, await createSignedInPhone({ server: first.server })];
 }
 
+/** An offline phone with the sessions "synced" and "unsynced". */
+export async function createPhoneWithUnsyncedSession() {
+  const phone = await createSignedInPhone();
+  await saveSession(phone, { id: 'synced', notes: 'synced' });
+  await phone.setOnline(false);
+  await saveSession(phone, { id: 'unsynced', notes: 'unsynced' });
+  return phone;
+}
+
 /** Saves a session and lets the sync that follows finish. */
 export async function saveSession(phone, fields) {
   const session = await phone.dispatch(saveRecord(buildSession(fields)));
