@@ -24,7 +24,9 @@ export function StackScreen({ title, headerRight, footer, isScrollable = true, c
         {headerRight}
       </View>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={layout.pageContent}>{children}</ScrollView>
+        <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
+          {children}
+        </ScrollView>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
