@@ -25,7 +25,9 @@ export function GoalCard({ goal, progress, hasMainTag }) {
     <Card testID="goal-card" onPress={() => navigation.navigate('GoalEdit', { goalId: goal.id })}>
       <View style={layout.columns}>
         <View style={layout.fill}>
-          <AppText variant="strong">{hasCustomTitle(goal) ? goal.title : description}</AppText>
+          <AppText variant="strong" numberOfLines={2}>
+            {hasCustomTitle(goal) ? goal.title : description}
+          </AppText>
           {hasCustomTitle(goal) && <AppText variant="footnote">{description}</AppText>}
         </View>
         {hasMainTag && <Tag label="Main" />}

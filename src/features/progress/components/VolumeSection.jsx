@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { BarChart, ChartCard, Section, SegmentedControl } from '#shared/components';
+import { AppText, BarChart, ChartCard, Section, SegmentedControl } from '#shared/components';
 import { SESSION_TYPE_LABELS } from '#shared/copy';
 import { useToday } from '#shared/hooks';
 import { selectDistanceUnit } from '#shared/state';
 import { colors } from '#shared/theme';
 import { toOptions } from '#shared/utils';
 import { selectGoalSummaries, selectWeeklyVolume, VOLUME_WEEK_COUNT } from '../selectors.js';
+import { describeGoal } from '../utils/goalFormat.js';
 import { buildVolumeChart } from '../utils/volumeChart.js';
 
 const TYPE_OPTIONS = [{ value: null, label: 'All' }, ...toOptions(SESSION_TYPE_LABELS)];
@@ -35,15 +36,18 @@ export function VolumeSection() {
 
 function VolumeCard({ title, volumeUnit, weeks, goals }) {
   const distanceUnit = useSelector(selectDistanceUnit);
-  const goalValue = goals.find((goal) => goal.volumeUnit === volumeUnit)?.targetValue;
-  const { bars, summary, description } = buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue });
+  const weeklyGoal = goals.find((goal) => goal.volumeUnit === volumeUnit);
+  const { bars, summary, description } = buildVolumeChart(weeks, { volumeUnit, distanceUnit });
   return (
     <ChartCard title={title} summary={summary}>
       <BarChart
         bars={bars.map((bar) => ({ ...bar, color: bar.isCurrent ? colors.text : colors.captionText }))}
-        goalValue={goalValue}
+        goalValue={weeklyGoal?.targetValue}
         description={`${title}. ${description}`}
       />
+      {weeklyGoal && (
+        <AppText variant="footnote">{`Goal line: ${describeGoal(weeklyGoal, distanceUnit)}`}</AppText>
+      )}
     </ChartCard>
   );
 }

@@ -7,7 +7,7 @@ const BARS_PER_DATE_LABEL = 3;
 const AVERAGE_SIGNIFICANT_DIGITS = 3;
 
 /** The `bars`, one-line `summary` and spoken `description` of `weeks` in metres or minutes. */
-export function buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue }) {
+export function buildVolumeChart(weeks, { volumeUnit, distanceUnit }) {
   const values = weeks.map((week) => week[volumeUnit]);
   const formatValue = (value) => formatGoalValue({ volumeUnit }, value, distanceUnit);
   const peakIndex = values.lastIndexOf(Math.max(...values));
@@ -23,7 +23,6 @@ export function buildVolumeChart(weeks, { volumeUnit, distanceUnit, goalValue })
     summary: joinDetails(
       `${formatValue(values.at(-1))} this week`,
       average && `average ${formatValue(average)}`,
-      goalValue && `goal ${formatValue(goalValue)}`,
     ),
     description: weeks
       .map((week) => `Week of ${formatDate(week.weekStart, 'd MMMM')}: ${formatValue(week[volumeUnit])}`)
