@@ -19,8 +19,11 @@ export async function createReader() {
     /** Resolves to `{ status, rawText, parsed, confidence }`, or rejects with `InvalidImageError`. */
     async readImage(bytes) {
       const scene = await createScene(models, await decodeImage(bytes));
-      const result = (await readScene(scene)) ?? (await readScene(scene.turnUpsideDown()));
-      return result ?? createFailedResult(scene.rawText);
+      for (const orientation of await scene.listOrientations()) {
+        const result = await readScene(orientation);
+        if (result) return result;
+      }
+      return createFailedResult(scene.rawText);
     },
   };
 }

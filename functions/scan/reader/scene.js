@@ -1,89 +1,85 @@
-import {
-  composeTransforms,
-  createRotation,
-  createTranslation,
-  findBounds,
-  transformPoint,
-} from './picture/transforms.js';
-import { warpImage } from './picture/warpImage.js';
+import { rotateImage } from './picture/warpImage.js';
+import { maxBy, mean } from './statistics.js';
 import { findTextBlocks } from './table/findTextBlocks.js';
 import { readPanel } from './table/readPanel.js';
 import { straightenBlock } from './table/straightenBlock.js';
 import { joinText } from './text/decodeGreedy.js';
-import { detectStripes } from './text/detectStripes.js';
-import { findTextAngle } from './text/findTextAngle.js';
+import { locateText } from './text/locateText.js';
 import { readRegions, readTextBoxes } from './text/textBoxes.js';
 
-// Enough to locate the lines of a screen that fills a quarter of the photo's width.
-const COARSE_DETECTION_AREA_PX = 512 * 384;
-
-function levelImage(image, angleRad) {
-  const corners = [0, image.width].flatMap((x) => [0, image.height].map((y) => ({ x, y })));
-  const { left, top, right, bottom } = findBounds(
-    corners.map((corner) => transformPoint(createRotation(-angleRad), corner)),
-  );
-  const transform = composeTransforms(createRotation(angleRad), createTranslation(left, top));
-  return warpImage(image, transform, Math.round(right - left), Math.round(bottom - top));
-}
+// Descenders tilt the measured angle of a level screenshot by up to this.
+const MAX_LEVEL_ANGLE_RAD = 0.035;
+// Upright text averages about 0.95, and text that is upside down about 0.65.
+const MIN_UPRIGHT_CONFIDENCE = 0.8;
+const MONITOR_TIME_PATTERN = /\d\d\.\d/;
 
 /** A picture as layouts see it: turned so that its text is level. Text is read on demand, and once. */
 class Scene {
-  #source;
-  #angleRad;
+  #models;
+  #location;
+  #turnRad;
   #levelledImage;
   #textBoxes;
-  #panel;
+  #firstPanel;
 
-  constructor(source, angleRad) {
-    this.#source = source;
-    this.#angleRad = angleRad;
+  constructor(models, location, turnRad) {
+    this.#models = models;
+    this.#location = location;
+    this.#turnRad = turnRad;
   }
 
   get #image() {
-    this.#levelledImage ??= levelImage(this.#source.image, this.#angleRad);
+    const { image, angleRad } = this.#location;
+    const tiltRad = Math.abs(angleRad) > MAX_LEVEL_ANGLE_RAD ? angleRad : 0;
+    this.#levelledImage ??= rotateImage(image, tiltRad + this.#turnRad);
     return this.#levelledImage;
-  }
-
-  get width() {
-    return this.#image.width;
-  }
-
-  get height() {
-    return this.#image.height;
   }
 
   /** The text that layouts have asked for so far. */
   get rawText() {
-    return joinText(this.#textBoxes ?? this.#panel?.lines ?? [], '\n');
+    return joinText(this.#textBoxes ?? this.#firstPanel?.lines ?? [], '\n');
   }
 
   /** Every text box of the picture: `{ text, confidence, left, top, right, bottom, characters }`. */
   async readTextBoxes() {
-    this.#textBoxes ??= await readTextBoxes(this.#source.models, this.#image);
+    this.#textBoxes ??= await readTextBoxes(this.#models, this.#image);
     return this.#textBoxes;
   }
 
   /** A text box for each rectangle `{ left, top, right, bottom }`. */
   readRegions(regions) {
-    return readRegions(this.#source.models, this.#image, regions);
+    return readRegions(this.#models, this.#image, regions);
   }
 
-  /** The largest block of closely set dark text, straightened and read. Null if there is none. */
-  async readPanel() {
-    const { models, image, stripes } = this.#source;
-    const [block] = findTextBlocks(stripes, this.#angleRad);
-    if (!block) return null;
-    this.#panel ??= await readPanel(models, straightenBlock(image, block, this.#angleRad));
-    return this.#panel;
+  async #readFirstPanel() {
+    const { image, stripes } = this.#location;
+    const angleRad = this.#location.angleRad + this.#turnRad;
+    const [block] = findTextBlocks(stripes, angleRad);
+    this.#firstPanel ??= block && (await readPanel(this.#models, straightenBlock(image, block, angleRad)));
+    return this.#firstPanel;
   }
 
-  turnUpsideDown() {
-    return new Scene(this.#source, this.#angleRad + Math.PI);
+  /**
+   * Yields blocks of closely set dark text, straightened and read: first the largest, and then, at the
+   * cost of reading the whole picture, the one that holds the most times.
+   */
+  async *readPanels() {
+    const firstPanel = await this.#readFirstPanel();
+    if (firstPanel) yield firstPanel;
+
+    const stripes = (await this.readTextBoxes()).map(({ stripe, text }) => ({ ...stripe, text }));
+    const countTimes = (block) => block.stripes.filter(({ text }) => MONITOR_TIME_PATTERN.test(text)).length;
+    const block = maxBy(findTextBlocks(stripes, 0).filter(countTimes), countTimes);
+    if (block) yield readPanel(this.#models, straightenBlock(this.#image, block, 0));
+  }
+
+  /** This scene and the same one upside down, the likelier first. */
+  async listOrientations() {
+    const turned = new Scene(this.#models, this.#location, this.#turnRad + Math.PI);
+    const characters = (await this.#readFirstPanel())?.lines.flatMap((line) => line.characters) ?? [];
+    const isIllegible = mean(characters.map(({ confidence }) => confidence)) < MIN_UPRIGHT_CONFIDENCE;
+    return isIllegible ? [turned, this] : [this, turned];
   }
 }
 
-export async function createScene(models, image) {
-  const scale = Math.sqrt(COARSE_DETECTION_AREA_PX / (image.width * image.height));
-  const stripes = await detectStripes(models, image, Math.min(1, scale));
-  return new Scene({ models, image, stripes }, findTextAngle(stripes));
-}
+export const createScene = async (models, image) => new Scene(models, await locateText(models, image), 0);

@@ -4,10 +4,10 @@ import { composeTransforms, createTranslation } from './transforms.js';
 
 const MIN_INK_LEVEL = 110;
 // The detector has already levelled the rows, but a side-on view can slant the columns much further.
-const MAX_ROW_SLOPE = 0.12;
-const MAX_COLUMN_SLOPE = 0.3;
-const MAX_FAN = 0.12;
-const COARSE_STEP = 0.03;
+const MAX_ROW_SLOPE = 0.16;
+const MAX_COLUMN_SLOPE = 0.32;
+const MAX_FAN = 0.24;
+const COARSE_STEP = 0.04;
 const REFINEMENT_COUNT = 3;
 
 /** Ink pixels, relative to the centre of the image. */
@@ -24,11 +24,12 @@ function collectInk({ pixels, width, height }) {
 }
 
 /** How sharply the ink falls into lines whose slope is `slope` at the centre and `slope + fan` at `radius`. */
-function measureSharpness({ along, across, weights, radius }, { slope, fan }) {
-  const profile = new Float32Array(4 * radius);
+function measureSharpness({ along, across, weights, radius }, { slope, fan }, binPx) {
+  const profile = new Float32Array(Math.ceil((4 * radius) / binPx));
   const convergence = fan / radius;
   for (let index = 0; index < weights.length; index += 1) {
-    const position = (across[index] - slope * along[index]) / (1 + convergence * along[index]) + 2 * radius;
+    const intercept = (across[index] - slope * along[index]) / (1 + convergence * along[index]);
+    const position = (intercept + 2 * radius) / binPx;
     const bin = Math.floor(position);
     profile[bin] += weights[index] * (1 - position + bin);
     profile[bin + 1] += weights[index] * (position - bin);
@@ -50,14 +51,16 @@ function searchGrid(projection, centre, slopeLimit, fanLimit, step) {
   const candidates = listOffsets(slopeLimit, step).flatMap((slope) =>
     listOffsets(fanLimit, step).map((fan) => ({ slope: centre.slope + slope, fan: centre.fan + fan })),
   );
-  return maxBy(candidates, (candidate) => measureSharpness(projection, candidate));
+  // A coarse grid needs wide bins, or it steps over the narrow peak of a long line.
+  const binPx = Math.max(1, (step * projection.radius) / 2);
+  return maxBy(candidates, (candidate) => measureSharpness(projection, candidate, binPx));
 }
 
 function fitLines(projection, maxSlope) {
   let best = searchGrid(projection, { slope: 0, fan: 0 }, maxSlope, MAX_FAN, COARSE_STEP);
   for (let level = 1; level <= REFINEMENT_COUNT; level += 1) {
     const step = COARSE_STEP / 2 ** level;
-    best = searchGrid(projection, best, step, step, step);
+    best = searchGrid(projection, best, 2 * step, 2 * step, step);
   }
   return best;
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../statistics.js';
+import { median } from '../statistics.js';
 import { createScaling } from './transforms.js';
 import { getHalvedImage, warpImage } from './warpImage.js';
 
@@ -12,6 +12,10 @@ const CONTRAST_RADIUS_PITCHES = 0.55;
 const MIN_CONTRAST_LEVELS = 5;
 // Averaging a block dilutes a stroke by about this factor.
 const STROKE_DILUTION = 1.4;
+// Glare leaves at least this share of the usual contrast. Without a floor, an empty area gets full gain.
+const MIN_CONTRAST_SHARE = 0.3;
+// An LCD keeps a faint image of its previous screen for a moment. Ink below this share is dropped.
+const GHOST_INK_SHARE = 0.2;
 
 /** Folds each pixel's horizontal window with `combine`, and transposes the result. */
 function filterRows({ pixels, width, height }, radius, combine) {
@@ -58,6 +62,8 @@ function estimateLighting(image, pitchPx) {
   );
   const ink = { ...blocks, pixels: background.pixels.map((level, index) => level - blocks.pixels[index]) };
   const contrast = filterImage(filterImage(ink, contrastRadius, findMaximum), contrastRadius, findMean);
+  const minContrast = Math.max(MIN_CONTRAST_LEVELS, MIN_CONTRAST_SHARE * median(contrast.pixels));
+  contrast.pixels = contrast.pixels.map((level) => Math.max(level, minContrast));
   return [background, contrast].map(
     (layer) => warpImage(layer, createScaling(1 / BLOCK_PX), image.width, image.height).pixels,
   );
@@ -71,8 +77,8 @@ export function flattenLighting(image, pitchPx) {
   const [background, contrast] = estimateLighting(image, pitchPx);
   const pixels = new Uint8ClampedArray(image.pixels.length);
   for (let index = 0; index < pixels.length; index += 1) {
-    const fullInk = STROKE_DILUTION * Math.max(contrast[index], MIN_CONTRAST_LEVELS);
-    pixels[index] = WHITE * (1 - clamp((background[index] - image.pixels[index]) / fullInk, 0, 1));
+    const inkShare = (background[index] - image.pixels[index]) / (STROKE_DILUTION * contrast[index]);
+    pixels[index] = (WHITE * (1 - inkShare)) / (1 - GHOST_INK_SHARE);
   }
   return { ...image, pixels };
 }

@@ -1,5 +1,12 @@
 import { clamp } from '../statistics.js';
-import { composeTransforms, createScaling, createTranslation, transformPoint } from './transforms.js';
+import {
+  composeTransforms,
+  createRotation,
+  createScaling,
+  createTranslation,
+  findBounds,
+  transformPoint,
+} from './transforms.js';
 
 // Bilinear sampling starts to skip thin strokes beyond this many source pixels an output pixel.
 const MAX_SAMPLE_STEP_PX = 2;
@@ -74,4 +81,15 @@ export function cropImage(image, { left, top, right, bottom }, width, height) {
 
 export function resizeImage(image, width, height) {
   return warpImage(image, createScaling(image.width / width, image.height / height), width, height);
+}
+
+/** Turns `image` so that lines at `angleRad` become level. The result grows to hold all of it. */
+export function rotateImage(image, angleRad) {
+  if (angleRad === 0) return image;
+  const corners = [0, image.width].flatMap((x) => [0, image.height].map((y) => ({ x, y })));
+  const { left, top, right, bottom } = findBounds(
+    corners.map((corner) => transformPoint(createRotation(-angleRad), corner)),
+  );
+  const transform = composeTransforms(createRotation(angleRad), createTranslation(left, top));
+  return warpImage(image, transform, Math.round(right - left), Math.round(bottom - top));
 }

@@ -1,5 +1,5 @@
 import { sum } from '../statistics.js';
-import { isWordAlong } from '../text/findTextAngle.js';
+import { isWordAlong } from '../text/findTextDirection.js';
 import { PITCH_PX } from './straightenBlock.js';
 
 const MAX_OFFSET_PX = 0.4 * PITCH_PX;
@@ -7,6 +7,8 @@ const MAX_OFFSET_PX = 0.4 * PITCH_PX;
 const END_MARGIN_PX = 0.5 * PITCH_PX;
 // Scroll arrows and the heart are as high as they are wide; two digits are wider.
 const MIN_TEXT_ASPECT = 1.25;
+// The shortest line is a title such as ":20".
+const MIN_LINE_ELONGATION = 1.6;
 
 function describeLine(stripes) {
   return {
@@ -23,7 +25,7 @@ export function findLines(stripes) {
   for (const stripe of textStripes.sort((a, b) => b.width - a.width)) {
     const group = groups.find(([widest]) => Math.abs(widest.y - stripe.y) < MAX_OFFSET_PX);
     if (group) group.push(stripe);
-    else if (isWordAlong(stripe, 0)) groups.push([stripe]);
+    else if (isWordAlong(stripe, 0, MIN_LINE_ELONGATION)) groups.push([stripe]);
   }
   return groups.map(describeLine).sort((a, b) => a.y - b.y);
 }

@@ -1,11 +1,13 @@
 import { createRotation, findBounds, transformPoint } from '../picture/transforms.js';
 import { median, sum } from '../statistics.js';
-import { isWordAlong } from '../text/findTextAngle.js';
+import { isWordAlong } from '../text/findTextDirection.js';
 
 // Lines of a monitor lie two to four stripe thicknesses apart; its logo and buttons lie further off.
 const MAX_LINE_DISTANCE_THICKNESSES = 5.5;
 const MAX_WORD_GAP_THICKNESSES = 7;
 const MIN_STRIPE_COUNT = 3;
+// Three digits seen side-on.
+const MIN_ELONGATION = 1.5;
 
 const measureGap = (a, b) => Math.abs(a.x - b.x) - (a.length + b.length) / 2;
 
@@ -47,6 +49,7 @@ function describeBlock(stripes) {
     { x: x + length / 2, y },
   ]);
   return {
+    stripes,
     bounds: findBounds(ends),
     pitchPx: measurePitch(stripes),
     textAmount: sum(stripes.map(({ length, thickness }) => length / thickness)),
@@ -60,7 +63,7 @@ function describeBlock(stripes) {
 export function findTextBlocks(stripes, angleRad) {
   const levelling = createRotation(-angleRad);
   const words = stripes
-    .filter((stripe) => isWordAlong(stripe, angleRad))
+    .filter((stripe) => isWordAlong(stripe, angleRad, MIN_ELONGATION))
     .map((stripe) => ({ ...stripe, ...transformPoint(levelling, stripe) }));
   return groupNeighbours(words)
     .filter((group) => group.length >= MIN_STRIPE_COUNT)

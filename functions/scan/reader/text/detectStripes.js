@@ -49,12 +49,13 @@ function describeStripe(points) {
  * Runs the detector on `image` at `scale`. It marks a stripe along the middle of each run of text,
  * about half as thick as the text is high. A stripe has its centre (`x`, `y`), its size on its own
  * axes (`angleRad`, `length`, `thickness`) and on the image's (`width`, `height`), in pixels of `image`.
+ * `enhance` filters the scaled image.
  */
-export async function detectStripes(models, image, scale) {
+export async function detectStripes(models, image, scale, enhance = (scaled) => scaled) {
   const [width, height] = [image.width, image.height].map(
     (edge) => Math.max(1, Math.round((edge * scale) / SIZE_MULTIPLE_PX)) * SIZE_MULTIPLE_PX,
   );
-  const { data: probabilities } = await models.runDetector([resizeImage(image, width, height)]);
+  const { data: probabilities } = await models.runDetector([enhance(resizeImage(image, width, height))]);
   const locatePixel = (index) => ({
     x: (((index % width) + 0.5) * image.width) / width,
     y: ((Math.floor(index / width) + 0.5) * image.height) / height,

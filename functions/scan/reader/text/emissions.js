@@ -16,7 +16,7 @@ const CONFUSIONS = {
   6: { often: 'bG' },
   8: { often: 'B', rarely: 'S' },
   9: { often: 'gq' },
-  ':': { often: ';.,', rarely: `1i ${NOTHING}` },
+  ':': { often: ';.,1i', rarely: ` ${NOTHING}` },
   '.': { often: ',:', rarely: ` ${NOTHING}` },
   '/': { often: 'jfJ', rarely: `17l ${NOTHING}` },
   l: { often: '1Ii|' },

@@ -10,6 +10,9 @@ const MAX_STEP_COUNT = 160;
 const MAX_BATCH_STRETCH = 1.15;
 // Bounds the memory of one run.
 const MAX_BATCH_WIDTH_PX = 4096;
+// A Chinese character is how the recogniser reads an icon, and at times a pair of digits. This share
+// of its probability counts as blank, and the rest is dropped.
+const ICON_SHARE = 0.2;
 
 function measureInputWidth({ left, top, right, bottom, stretch = 1 }) {
   const width = (stretch * INPUT_HEIGHT_PX * (right - left)) / (bottom - top);
@@ -28,17 +31,24 @@ function groupIntoBatches(regions) {
   return batches;
 }
 
+/** Turns the probabilities of the recogniser's classes into those of our symbols. */
+function foldClasses(classProbabilities, classSymbols) {
+  const probabilities = new Float32Array(SYMBOL_COUNT);
+  probabilities[BLANK] = classProbabilities[BLANK];
+  let foreignProbability = 1 - classProbabilities[BLANK];
+  for (const { classIndex, symbol } of classSymbols) {
+    probabilities[symbol] += classProbabilities[classIndex];
+    foreignProbability -= classProbabilities[classIndex];
+  }
+  probabilities[BLANK] += ICON_SHARE * Math.max(0, foreignProbability);
+  const total = 1 - (1 - ICON_SHARE) * foreignProbability;
+  return probabilities.map((probability) => probability / total);
+}
+
 function extractLattice({ data, dims: [, stepCount, classCount] }, batchIndex, region, classSymbols) {
   return Array.from({ length: stepCount }, (_, stepIndex) => {
     const start = (batchIndex * stepCount + stepIndex) * classCount;
-    const probabilities = new Float32Array(SYMBOL_COUNT);
-    // Classes outside ASCII are how the recogniser reads icons, so they count as blank.
-    let blankProbability = 1;
-    for (const { classIndex, symbol } of classSymbols) {
-      probabilities[symbol] += data[start + classIndex];
-      blankProbability -= data[start + classIndex];
-    }
-    probabilities[BLANK] = Math.max(0, blankProbability);
+    const probabilities = foldClasses(data.subarray(start, start + classCount), classSymbols);
     return { x: region.left + ((stepIndex + 0.5) * (region.right - region.left)) / stepCount, probabilities };
   });
 }

@@ -11,9 +11,11 @@ const UNCLIP_RATIO = 1.6;
 // Bounds the time spent on a page of prose. No result screen has as many boxes.
 const MAX_BOX_COUNT = 200;
 
-function expandStripe({ x, y, width, height }) {
+function expandStripe(stripe) {
+  const { x, y, width, height } = stripe;
   const margin = (UNCLIP_RATIO * width * height) / (2 * (width + height));
   return {
+    stripe,
     left: x - width / 2 - margin,
     top: y - height / 2 - margin,
     right: x + width / 2 + margin,

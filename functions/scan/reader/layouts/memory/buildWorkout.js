@@ -1,5 +1,5 @@
-import { CONFIDENCE } from '../../../readings.js';
-import { computePosterior, sum } from '../../statistics.js';
+import { CONFIDENCE, sumReadings } from '../../../readings.js';
+import { computePosterior } from '../../statistics.js';
 import { DATE_FORMAT } from './dateFormat.js';
 import { HEART_RATE_FORMAT, NUMBER_FORMAT, REST_METRES_FORMAT, REST_TIME_FORMAT } from './formats.js';
 import { readRates } from './readRates.js';
@@ -25,11 +25,7 @@ function readRest({ rest }, plan, setup) {
 
 function readTotalRest(table, rows) {
   const rests = rows.map(({ restM }) => restM).filter(({ value }) => value !== null);
-  if (rests.length === 0) return readUnchecked(table.restTotal, REST_METRES_FORMAT);
-  return {
-    value: sum(rests.map(({ value }) => value)),
-    confidence: Math.min(...rests.map(({ confidence }) => confidence)),
-  };
+  return rests.length > 0 ? sumReadings(rests) : readUnchecked(table.restTotal, REST_METRES_FORMAT);
 }
 
 function readConsensus(hypotheses, selectValue) {
@@ -46,7 +42,7 @@ export function buildWorkout(table, hypotheses) {
   const [avgRateSpm, ...rates] = readRates(table, best);
 
   const rows = readings.map(({ row, printed }, index) => {
-    const work = readWork(hypotheses, row, (hypothesis) => hypothesis.readings[index]);
+    const work = readWork(hypotheses, (hypothesis) => hypothesis.readings[index]);
     return {
       ...work,
       ...readRest(row, plan, setup),
@@ -56,7 +52,7 @@ export function buildWorkout(table, hypotheses) {
     };
   });
 
-  const work = readWork(hypotheses, table.summary, ({ summary }) => summary);
+  const work = readWork(hypotheses, ({ summary }) => summary);
   const date = readUnchecked(table.date, DATE_FORMAT);
   const summary = {
     machine: readConsensus(hypotheses, ({ display }) => display.machine),

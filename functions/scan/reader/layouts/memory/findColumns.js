@@ -6,7 +6,7 @@ import { joinText } from '../../text/decodeGreedy.js';
 // From the gap between two columns down to the gap between a rate and a heart rate seen side-on.
 const WORD_GAPS_PX = [0.5, 0.4, 0.32, 0.25, 0.18].map((pitches) => pitches * PITCH_PX);
 // Time, metres, split or power, and then rate and heart rate if they are shown.
-const WORK_ROW_PATTERN = /^[\d:.,]*\d[.,:]\d \d{1,6} (\d{1,2}[:.1]?\d\d[.,]?\d|\d{1,4})( \d{1,3}){0,2}$/;
+const WORK_ROW_PATTERN = /^[\d:.,]*\d\d[.,:]?\d \d{1,6} (\d{1,2}[:.1]?\d\d[.,]?\d|\d{1,4})( \d{1,3}){0,2}$/;
 const CELL_MARGIN_PX = 0.18 * PITCH_PX;
 
 // Widths on the screen, as shares of the span from the end of the time to the end of the split.

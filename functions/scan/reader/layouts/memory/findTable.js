@@ -3,6 +3,7 @@ import { Cell } from '../../table/Cell.js';
 import { PITCH_PX } from '../../table/straightenBlock.js';
 import { findColumns } from './findColumns.js';
 import { findHeader } from './findHeader.js';
+import { REST_METRES_FORMAT, REST_TIME_FORMAT } from './formats.js';
 
 // The units are the same in every language, and "meter" nearly so.
 const HEADING_PATTERN = /met[er]|[05]00m.*m|watt|cal.?h|rpm/i;
@@ -22,8 +23,8 @@ function classifyRow({ time, metres, pace, rate }) {
   const hasWorkTime = /^[^r]*\d\d[.,]\d$/.test(time.text);
   if (filledCount >= 2 && (hasWorkTime || countDigits(pace) >= 2)) return 'work';
   if (hasWorkTime && countDigits(metres) > 0) return 'work';
-  if (countDigits(time) >= 2 && !hasWorkTime) return 'rest';
-  return /^r|^.?\d+$/.test(metres.text) && time.text === '' ? 'restTotal' : null;
+  if (!hasWorkTime && time.readValue(REST_TIME_FORMAT) !== null) return 'rest';
+  return metres.readValue(REST_METRES_FORMAT) === null ? null : 'restTotal';
 }
 
 function createRow(line, columns) {

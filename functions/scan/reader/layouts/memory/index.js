@@ -1,4 +1,5 @@
 import { fromReadings } from '../../../readings.js';
+import { maxBy } from '../../statistics.js';
 import { PASSES } from '../../table/readPanel.js';
 import { buildWorkout } from './buildWorkout.js';
 import { findTable } from './findTable.js';
@@ -6,36 +7,47 @@ import { listDoubtfulCells } from './listDoubtfulCells.js';
 import { checkLegibility } from './listRowReadings.js';
 import { solveTable } from './solveTable.js';
 
-// Three numbers can agree by chance, so one consistent row also needs the heading or a second row.
+// Three numbers can agree by chance, so one verified row also needs the heading or a second row.
 const MIN_EVIDENCE_COUNT = 2;
 
-function isResult(table, { display, summary, readings, totals }) {
-  const consistentRows = [{ ...summary, row: table.summary }, ...readings].filter((reading) =>
-    Object.values(checkLegibility(reading.row, display, reading)).every(Boolean),
-  );
-  const evidenceCount = consistentRows.length + (table.headingText ? 1 : 0);
-  // Rows that exceed the first one show that it is no summary.
-  return evidenceCount >= MIN_EVIDENCE_COUNT && !totals.isExceeded;
-}
-
-/** The "View Detail" screen in the memory of a Concept2 PM3, PM4 or PM5. */
-export async function readMemoryScreen(scene) {
-  const panel = await scene.readPanel();
-  const table = panel && findTable(panel);
-  if (!table) return null;
-
-  // No arithmetic checks a rate, so each is also read on its own.
-  await panel.reread(
-    [table.summary, ...table.rows].map(({ rate }) => rate),
-    PASSES.cell,
-  );
+async function solveWithRereads(panel, table) {
   let hypotheses = solveTable(table);
   for (const pass of [PASSES.cell, PASSES.original]) {
-    const cells = hypotheses.length > 0 ? listDoubtfulCells(table, hypotheses[0]) : [];
+    const cells = listDoubtfulCells(table, hypotheses[0]);
     if (cells.length === 0) break;
     await panel.reread(cells, pass);
     hypotheses = solveTable(table);
   }
-  const hasResult = hypotheses.length > 0 && isResult(table, hypotheses[0]);
-  return hasResult ? fromReadings(buildWorkout(table, hypotheses)) : null;
+  return hypotheses;
+}
+
+/** Counts the rows, summary included, whose time, metres and pace are all legible and agree. */
+function countVerifiedRows({ display, summary, readings }) {
+  const isVerified = (reading) => Object.values(checkLegibility(reading, display)).every(Boolean);
+  return [summary, ...readings].filter(isVerified).length;
+}
+
+async function readTable(panel) {
+  const table = findTable(panel);
+  const hypotheses = table ? await solveWithRereads(panel, table) : [];
+  const [best] = hypotheses;
+  // Rows that exceed the first one show that it is no summary.
+  if (!best || best.totals.isExceeded) return null;
+  const verifiedCount = countVerifiedRows(best);
+  if (verifiedCount + (table.headingText ? 1 : 0) < MIN_EVIDENCE_COUNT) return null;
+  const isWholePage =
+    best.totals.isComplete || (table.isPageFull && best.readings.length === table.rows.length);
+  return { table, hypotheses, verifiedCount, isWholePage };
+}
+
+/** The "View Detail" screen in the memory of a Concept2 PM3, PM4 or PM5. */
+export async function readMemoryScreen(scene) {
+  const attempts = [];
+  for await (const panel of scene.readPanels()) {
+    const attempt = await readTable(panel);
+    if (attempt) attempts.push(attempt);
+    if (attempt?.isWholePage) break;
+  }
+  const best = maxBy(attempts, ({ verifiedCount }) => verifiedCount);
+  return best ? fromReadings(buildWorkout(best.table, best.hypotheses)) : null;
 }

@@ -11,9 +11,9 @@ import { TITLE_FORMAT } from './titleFormat.js';
 
 // A value that the arithmetic confirms needs far less from the recogniser than one that stands alone.
 const MIN_CHECKED_AGREEMENT = 0.2;
-const MIN_UNCHECKED_AGREEMENT = 0.92;
+const MIN_UNCHECKED_AGREEMENT = 0.97;
 
-function listDoubtfulWorkCells(row, { printed }, display) {
+function listDoubtfulWorkCells({ row, printed }, display) {
   return [
     [row.time, TIME_FORMAT, printed.workSec],
     [row.metres, NUMBER_FORMAT, printed.workM],
@@ -45,15 +45,12 @@ function listDoubtfulUncheckedCells({ summary, rows, date, title, restTotal }) {
     .map(([cell]) => cell);
 }
 
-/** The cells that are worth another pass: those that contradict `hypothesis`, or are unsure in themselves. */
-export function listDoubtfulCells(table, { display, summary, readings }) {
-  const workCells = table.rows.flatMap((row) => {
+/** The cells worth another pass: those that do not bear out `hypothesis`, or are unsure in themselves. */
+export function listDoubtfulCells(table, hypothesis) {
+  const readings = hypothesis ? [hypothesis.summary, ...hypothesis.readings] : [];
+  const workCells = [table.summary, ...table.rows].flatMap((row) => {
     const reading = readings.find((candidate) => candidate.row === row);
-    return reading ? listDoubtfulWorkCells(row, reading, display) : [row.time, row.metres, row.pace];
+    return reading ? listDoubtfulWorkCells(reading, hypothesis.display) : [row.time, row.metres, row.pace];
   });
-  return [
-    ...listDoubtfulWorkCells(table.summary, summary, display),
-    ...workCells,
-    ...listDoubtfulUncheckedCells(table),
-  ];
+  return [...workCells, ...listDoubtfulUncheckedCells(table)];
 }

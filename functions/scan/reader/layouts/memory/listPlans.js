@@ -6,6 +6,7 @@ import { NUMBER_FORMAT, TIME_FORMAT } from './formats.js';
 
 const MAX_STEP_COUNT = 2;
 const STRUCTURE_MISMATCH_SCORE = -8;
+const UNSHOWN_INTERVALS_SCORE = -2;
 const NO_FIXED_FIELD_SCORE = -6;
 // Small, because an abandoned distance piece is titled with its time.
 const TITLE_FIELD_MISMATCH_SCORE = -1;
@@ -51,6 +52,7 @@ export function listPlans(table, title) {
   const shownStructure = findShownStructure(table, title);
   const scorePlan = ({ structure, field }) =>
     (shownStructure && structure !== shownStructure ? STRUCTURE_MISMATCH_SCORE : 0) +
+    (!shownStructure && structure === 'intervals' ? UNSHOWN_INTERVALS_SCORE : 0) +
     (title && !title[field] ? TITLE_FIELD_MISMATCH_SCORE : 0);
   return [
     ...WORK_FIELDS.flatMap((field) => listFixedPlans(table.rows, field, title)).map((plan) => ({

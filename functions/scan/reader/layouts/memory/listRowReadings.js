@@ -66,6 +66,7 @@ export function listRowReadings(row, display, offset, expected) {
     };
     const isSplitDerived = !display.isSplit && workM > 0;
     return {
+      row,
       workSec,
       workM,
       splitSec: isSplitDerived ? computeSplitSec(workSec, workM / display.distanceFactor) : pace.value,
@@ -78,8 +79,8 @@ export function listRowReadings(row, display, offset, expected) {
   });
 }
 
-/** Which of the row's cells show what `reading` says they do, by field. */
-export function checkLegibility(row, display, { printed }) {
+/** Which cells of its row show what a reading says they do, by field. */
+export function checkLegibility({ row, printed }, display) {
   return {
     workSec: row.time.isShowing(TIME_FORMAT, printed.workSec),
     workM: row.metres.isShowing(NUMBER_FORMAT, printed.workM),

@@ -7,10 +7,10 @@ import { checkLegibility } from './listRowReadings.js';
  * reading from a hypothesis. Confidence is the share of the hypotheses that agree. A value is doubtful
  * if it stands in for an illegible cell, or if neither the row's pace nor the totals confirm it.
  */
-export function readWork(hypotheses, row, selectReading) {
+export function readWork(hypotheses, selectReading) {
   const [best] = hypotheses;
   const reading = selectReading(best);
-  const legibility = checkLegibility(row, best.display, reading);
+  const legibility = checkLegibility(reading, best.display);
   const isConfirmed = best.totals.isComplete || Object.values(legibility).every(Boolean);
   return mapValues(legibility, (isLegible, field) => {
     const posterior = computePosterior(hypotheses, (other) => selectReading(other)[field] === reading[field]);

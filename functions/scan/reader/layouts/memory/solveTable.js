@@ -5,7 +5,7 @@ import { keepBest, sum } from '../../statistics.js';
 import { checkTotals } from './checkTotals.js';
 import { listDisplays } from './displays.js';
 import { listPlans, readColumn, WORK_FIELDS } from './listPlans.js';
-import { listRowReadings } from './listRowReadings.js';
+import { checkLegibility, listRowReadings } from './listRowReadings.js';
 import { TITLE_FORMAT } from './titleFormat.js';
 
 const BEAM_WIDTH = 48;
@@ -13,6 +13,8 @@ const MAX_SUMMARY_COUNT = 5;
 const MAX_SCORE_GAP = 14;
 const IRREGULAR_ROW_SCORE = -9;
 const SHORT_LAST_INTERVAL_SCORE = -3;
+const MIN_LEGIBLE_CELL_COUNT = 1;
+const MIN_ROW_SCORE = -26;
 const NO_OFFSET = { workSec: 0, workM: 0 };
 
 const mapFields = (getValue) => Object.fromEntries(WORK_FIELDS.map((field) => [field, getValue(field)]));
@@ -63,9 +65,16 @@ function extendHypothesis(hypothesis, row, isLastRow) {
   });
   return listRowReadings(row, display, offset, expected).map((reading) => ({
     ...hypothesis,
-    readings: [...readings, { ...reading, row }],
+    readings: [...readings, reading],
     score: hypothesis.score + reading.score + scoreRegularity(plan, reading, plannedLength, isLastRow),
   }));
+}
+
+/** Whether the picture supports the newest reading. If not, its line is noise or is lost in glare. */
+function isRowSupported({ display, readings }) {
+  const reading = readings.at(-1);
+  const legibleCount = Object.values(checkLegibility(reading, display)).filter(Boolean).length;
+  return legibleCount >= MIN_LEGIBLE_CELL_COUNT && reading.score > MIN_ROW_SCORE;
 }
 
 /**
@@ -82,7 +91,8 @@ export function solveTable(table) {
     const extended = beam.flatMap((hypothesis) =>
       extendHypothesis(hypothesis, row, row === table.rows.at(-1)),
     );
-    if (extended.length > 0) beam = prune(extended, BEAM_WIDTH);
+    const pruned = prune(extended, BEAM_WIDTH);
+    if (pruned.length > 0 && isRowSupported(pruned[0])) beam = pruned;
   }
   const finished = beam.map((hypothesis) => {
     const totals = checkTotals(hypothesis, table.isPageFull);
