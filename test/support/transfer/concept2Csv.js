@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { addDays, computeSplitSec, formatDuration } from '@bowball/domain';
+import { addDays, computeSplitSec, formatDuration, roundToTenth } from '@bowball/domain';
 
 const SESSIONS_PER_DAY = 4;
 const DISTANCES_M = [2000, 5000, 10_000, 4000];
@@ -38,11 +38,11 @@ export function buildConcept2Rows(rowCount) {
   return Array.from({ length: rowCount }, (_, index) => {
     const indexInDay = index % SESSIONS_PER_DAY;
     const metres = DISTANCES_M[indexInDay];
-    const splitSec = 110 + (index % 23);
+    const splitSec = 105 + (index % 2999) / 100;
     return {
       date: `${addDays('2023-04-30', -Math.floor(index / SESSIONS_PER_DAY))} ${19 - 2 * indexInDay}:30:00`,
       metres,
-      seconds: (metres / 500) * splitSec,
+      seconds: roundToTenth((metres / 500) * splitSec),
       ...(metres === 4000 && {
         description: '8x500m/1:00r row',
         restSec: 480,

@@ -129,7 +129,7 @@ test('each row outside the limits is skipped with its number and reason', async 
     { row: 3, reason: 'No time' },
     { row: 4, reason: 'Split must be between 1:00 and 5:00' },
     { row: 5, reason: 'Distance must be between 1 and 100,000 m' },
-    { row: 6, reason: 'Time must be between 1 second and 24 hours' },
+    { row: 6, reason: 'The time is over 24 hours' },
     { row: 7, reason: 'The date is in the future' },
   ]);
 });

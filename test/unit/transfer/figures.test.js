@@ -9,6 +9,8 @@ function buildFile(headings, ...rows) {
 const WORK_CASES = [
   ['Distance,Split', '2000,1:50.0', 440, 2000],
   ['Time,Avg Pace (/500m)', '30:00,2:00.0', 1800, 7500],
+  ['Time,Split', '1:00,1:30.0', 60, 333],
+  ['Time,Split', '0:45,2:15.0', 2700, 10_000],
   ['Metres,/500m', '"2,000",1:50/500m', 440, 2000],
   ['Distance (km),Time (min)', '5,20.25', 1215, 5000],
   ['Distance (km),Time (h)', '"21,097",1.5', 5400, 21_097],
@@ -33,6 +35,7 @@ const WORK_CASES = [
   ['Distance,Time', '2000,00:07:20.400', 440.4, 2000],
   ['Distance,Time', '2000,0.005097222', 440.4, 2000],
   ['Distance,Split', '2000,01:50:00', 440, 2000],
+  ['Time,Split', '4:00:00,1:40:00', 240, 1200],
   ['Time,Split', '30:00:00,2:00:00 AM', 1800, 7500],
   ['Distance,Time,Split', '21097,54:03.4,02:42.1', 6843.4, 21_097],
 ];

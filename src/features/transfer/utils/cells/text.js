@@ -6,6 +6,7 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|null)$/;
  * Concept2 files from 2019 wrap times in literal quote marks, and a leading apostrophe marks text.
  */
 export function normalizeCell(cell) {
+  if (cell === '') return cell;
   const text = cell
     .normalize('NFKC')
     .trim()

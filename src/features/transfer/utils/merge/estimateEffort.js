@@ -36,21 +36,23 @@ const RPE_THRESHOLDS = [
  * `sessions` on the same machine in the same period.
  */
 export async function createEffortEstimator(sessions) {
-  const summaryByMonthKey = new Map();
+  const periodByMonthKey = new Map();
   await mapInChunks(sessions.filter(hasPace), (session) => {
-    const monthKey = getMonthKey(session, 0);
-    const summary = { ...measurePerformance(session), sessionCount: 1 };
-    summaryByMonthKey.set(monthKey, mergeSummaries(summary, summaryByMonthKey.get(monthKey)));
+    const result = measureResult(session);
+    for (const monthOffset of PERIOD_MONTH_OFFSETS) {
+      const monthKey = getMonthKey(session, monthOffset);
+      const period = periodByMonthKey.get(monthKey) ?? { best: result, sessionCount: 0 };
+      if (isBetterReference(result, period.best)) period.best = result;
+      period.sessionCount++;
+      periodByMonthKey.set(monthKey, period);
+    }
   });
 
   return function estimateRpe(session) {
-    if (!hasPace(session)) return DEFAULT_RPE;
-    const performance = measurePerformance(session);
-    const best = PERIOD_MONTH_OFFSETS.map((offset) =>
-      summaryByMonthKey.get(getMonthKey(session, offset)),
-    ).reduce(mergeSummaries, { ...performance, sessionCount: 0 });
-    if (best.sessionCount < MIN_PERIOD_SESSIONS) return DEFAULT_RPE;
-    return RPE_THRESHOLDS.find(({ minPowerRatio }) => performance.watts / best.watts >= minPowerRatio).rpe;
+    const period = hasPace(session) && periodByMonthKey.get(getMonthKey(session, 0));
+    if (!period || period.sessionCount < MIN_PERIOD_SESSIONS) return DEFAULT_RPE;
+    const powerRatio = measureResult(session).watts / period.best.watts;
+    return RPE_THRESHOLDS.find(({ minPowerRatio }) => powerRatio >= minPowerRatio).rpe;
   };
 }
 
@@ -59,11 +61,12 @@ function hasPace({ type, machine, distanceM }) {
 }
 
 function getMonthKey(session, monthOffset) {
-  const [year, month] = session.localDate.split('-').map(Number);
+  const year = Number(session.localDate.slice(0, 4));
+  const month = Number(session.localDate.slice(5, 7));
   return `${getActivityKey(session)}|${year * MONTHS_PER_YEAR + month + monthOffset}`;
 }
 
-function measurePerformance(session) {
+function measureResult(session) {
   const scale = session.structure === 'intervals' && session.intervals.length !== 1 ? INTERVAL_SCALE : 1;
   const distanceM = session.distanceM * scale * (session.machine === 'bike' ? BIKE_DISTANCE_SCALE : 1);
   const piece = { distanceM, durationSec: session.durationSec * scale };
@@ -72,8 +75,6 @@ function measurePerformance(session) {
 }
 
 // Sprints overestimate endurance, so a sprint is the best only in a period with nothing longer.
-function mergeSummaries(summary, other) {
-  if (!other) return summary;
-  const isBetter = summary.isSprint === other.isSprint ? summary.watts > other.watts : other.isSprint;
-  return { ...(isBetter ? summary : other), sessionCount: summary.sessionCount + other.sessionCount };
+function isBetterReference(result, other) {
+  return result.isSprint === other.isSprint ? result.watts > other.watts : other.isSprint;
 }

@@ -1,7 +1,9 @@
-import { parseActivity } from '../cells/activities.js';
-
 /** Reads a row's `{ type, machine }`. A row that names no sport is an erg session. */
-export function readActivity({ cells: { activity = [], description = [] }, text }, origin) {
+export function readActivity(
+  { cells: { activity = [], description = [] }, text },
+  { origin, parseCachedActivity },
+) {
+  const findActivity = (cells) => cells.map((cell) => parseCachedActivity(cell.text)).find(Boolean);
   const namedActivity = findActivity(activity);
   if (namedActivity) return namedActivity;
   if (activity.some(({ column }) => column.name === 'boat')) return { type: 'water' };
@@ -14,8 +16,4 @@ export function readActivity({ cells: { activity = [], description = [] }, text 
   // Concept2's type is always a machine or a sport. A rower's own can be a kind of row ("UT2").
   const isOtherSport = text.activity && (origin === 'concept2' || !hasDistance);
   return { type: isOtherSport ? 'other' : 'erg' };
-}
-
-function findActivity(cells) {
-  return cells.map((cell) => parseActivity(cell.text)).find(Boolean);
 }

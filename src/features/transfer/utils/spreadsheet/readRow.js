@@ -5,6 +5,7 @@ import {
   hasSplitMismatch,
   IMPORT_TIMESTAMP,
   parseRecord,
+  RANGES,
   toInstant,
 } from '@bowball/domain';
 import { parseTimeOfDay } from '../cells/dates.js';
@@ -27,29 +28,39 @@ export function readRow(row, context) {
   const dateTime = readDateTime(row.text, context);
   if (dateTime.error) return dateTime;
 
-  const activity = readActivity(row, context.origin);
+  const activity = readActivity(row, context);
   const work = readWork(row, activity, context);
   if (work.error) return work;
   if (!work.durationSec) return { error: 'No time' };
-  // Validated before the record, because the start time is computed from it.
-  const durationError = fieldSchemas.durationSec.safeParse(work.durationSec).error;
-  if (durationError) return { error: durationError.issues[0].message };
+  // Checked before validation, because the start time is computed from it.
+  if (work.durationSec > RANGES.durationSec.max) return { error: 'The time is over 24 hours' };
 
-  const { durationSec, distanceM } = work;
-  const workout = { ...activity, durationSec, distanceM, ...readStructure(row, work, context.origin) };
-  const session = { ...workout, ...getStart(dateTime, workout, context.origin) };
-  const { record, error } = parseRecord({
-    ...session,
-    ...readDetails(row, context.origin),
-    id: context.assignId(session, readStatedId(row.text, context.origin)),
+  const { record, error } = parseRecord(buildSession(row, { dateTime, activity, work }, context));
+  if (error) return { error };
+  return { record, warning: describeSplitMismatch(work) ?? describeNoteProblem(row.notes) };
+}
+
+function buildSession(row, { dateTime, activity, work }, context) {
+  const session = {
     recordType: 'session',
     updatedAt: IMPORT_TIMESTAMP,
-    startedAt: toInstant(session.localDate, session.localTime),
     source: 'import',
-  });
-  return error
-    ? { error }
-    : { record, warning: describeSplitMismatch(work) ?? describeNoteProblem(row.notes) };
+    type: activity.type,
+    machine: activity.machine,
+    localDate: dateTime.localDate,
+    localTime: dateTime.localTime,
+    durationSec: work.durationSec,
+    distanceM: work.distanceM,
+    ...readStructure(row, work, context),
+    ...readDetails(row, context.origin),
+  };
+  // Concept2 gives the time at which a workout ended.
+  if (context.origin === 'concept2' && dateTime.localTime) {
+    Object.assign(session, fromWallClockMs(toWallClockMs(dateTime) - getElapsedMs(session)));
+  }
+  session.startedAt = toInstant(session.localDate, session.localTime);
+  session.id = context.assignId(session, readStatedId(row.text, context.origin));
+  return session;
 }
 
 function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
@@ -60,14 +71,6 @@ function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
   }
   if (dateTime.localDate > today) return { error: 'The date is in the future' };
   return { ...dateTime, localTime: dateTime.localTime ?? parseTimeOfDay(startTime) };
-}
-
-// Concept2 gives the time at which a workout ended.
-function getStart(dateTime, workout, origin) {
-  if (origin !== 'concept2' || !dateTime.localTime) return dateTime;
-  return fromWallClockMs(
-    toWallClockMs(dateTime) - getElapsedMs({ ...workout, restSec: workout.restSec ?? 0 }),
-  );
 }
 
 // The ids of a rower's own spreadsheet are not unique across files, so they are ignored.

@@ -1,10 +1,13 @@
+import { parseActivity } from '../cells/activities.js';
 import { mapInChunks } from '../mapInChunks.js';
+import { memoize } from '../memoize.js';
 import { createIdAssigner } from '../sessionIdentity.js';
 import { extractFields } from './extractFields.js';
 import { createLayout } from './layout.js';
 import { inferNotation } from './notation.js';
 import { readRow } from './readRow.js';
 import { readTable } from './readTable.js';
+import { parseIntervalOutline } from './structure.js';
 
 /** Reads a Concept2 export, a Bowball export or a rower's own spreadsheet. See `readImportFile`. */
 export async function readSpreadsheet(text, { today, answers, onProgress }) {
@@ -16,6 +19,9 @@ export async function readSpreadsheet(text, { today, answers, onProgress }) {
     origin: layout.origin,
     today,
     assignId: createIdAssigner(),
+    // A log repeats a few workout names thousands of times.
+    parseCachedActivity: memoize(parseActivity),
+    parseCachedOutline: memoize(parseIntervalOutline),
   };
 
   const content = { origin: layout.origin, records: [], skipped: [], warnings: [] };

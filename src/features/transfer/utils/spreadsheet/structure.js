@@ -15,16 +15,16 @@ const LEADING_OUTLINE_PATTERN = /^\d+ ?[x×] ?[\d:.]+ ?(?:min|km|[km'])?/i;
  * Reads `{ structure, intervals, restSec, restM }` for a row with the totals `work`.
  * The total of several repetitions must not be stored as one piece, where it could set a false best.
  */
-export function readStructure(row, work, origin) {
+export function readStructure(row, work, { origin, parseCachedOutline }) {
   const rest = readRest(row.cells);
   if (origin === 'bowball') {
-    return { ...rest, structure: row.text.structure, intervals: parseIntervalList(row.text.intervals ?? '') };
+    return { structure: row.text.structure, intervals: parseIntervalList(row.text.intervals ?? ''), ...rest };
   }
 
   const texts = OUTLINE_FIELDS.flatMap((field) => row.cells[field] ?? []).map((cell) => cell.text);
   if (SINGLE_REPETITION_PATTERN.test(row.text.description ?? '')) {
     const interval = { workSec: work.durationSec, workM: work.distanceM, restSec: rest.restSec ?? 0 };
-    return { ...rest, structure: 'intervals', intervals: [interval] };
+    return { structure: 'intervals', intervals: [interval], ...rest };
   }
 
   const isMarkedAsIntervals =
@@ -32,13 +32,15 @@ export function readStructure(row, work, origin) {
     rest.restM ||
     hasRepetitionCount(row.text) ||
     texts.some((text) => REPETITIONS_PATTERN.test(text));
-  const outlines = origin === 'custom' ? [...texts, ...listNoteOutlines(row.notes)] : texts;
-  const intervals = outlines.map((outline) => listStatedIntervals(outline, work)).find(Boolean);
-  return {
-    ...rest,
-    structure: isMarkedAsIntervals || intervals ? 'intervals' : 'splits',
-    intervals: intervals ?? [],
-  };
+  // Concept2 marks every interval workout.
+  if (origin === 'concept2' && !isMarkedAsIntervals) return { structure: 'splits', intervals: [], ...rest };
+
+  const outlines = [...texts, ...listNoteOutlines(row.notes)];
+  const outline = outlines
+    .map(parseCachedOutline)
+    .find((candidate) => candidate && matchesTotals(candidate, work));
+  const structure = isMarkedAsIntervals || outline ? 'intervals' : 'splits';
+  return { structure, intervals: outline?.intervals ?? [], ...rest };
 }
 
 function readRest({ restTime: [timeCell] = [], restDistance: [distanceCell] = [] }) {
@@ -60,12 +62,14 @@ function listNoteOutlines(notes) {
 }
 
 /**
- * The repetitions of `outline`, or null unless they add up to the row's totals. Each has only its
- * programmed time or distance, because files give no result for one repetition.
+ * The `{ intervals, total }` of an outline with several repetitions, or null. Each interval has only
+ * its programmed time or distance, because files give no result for one repetition.
  */
-function listStatedIntervals(outline, { durationSec, distanceM }) {
-  const { intervals = [] } = parseOutline(outline.replace(CONCEPT2_SUFFIX_PATTERN, ''), 'erg') ?? {};
-  if (intervals.length < 2) return null;
-  const total = sumIntervalWork(intervals);
-  return total.durationSec === durationSec || (distanceM && total.distanceM === distanceM) ? intervals : null;
+export function parseIntervalOutline(text) {
+  const { intervals = [] } = parseOutline(text.replace(CONCEPT2_SUFFIX_PATTERN, ''), 'erg') ?? {};
+  return intervals.length > 1 ? { intervals, total: sumIntervalWork(intervals) } : null;
+}
+
+function matchesTotals({ total }, { durationSec, distanceM }) {
+  return total.durationSec === durationSec || (distanceM !== null && total.distanceM === distanceM);
 }

@@ -1,21 +1,17 @@
 import {
   completeWork,
-  computeSplitSec,
   formatShortDuration,
   hasSplitMismatch,
   isInRange,
   isRowingType,
   RANGES,
-  SECONDS_PER_HOUR,
 } from '@bowball/domain';
 import { parseDistanceCell } from '../cells/distances.js';
 import { listDurations, toClockNotation } from '../cells/durations.js';
 import { quoteCell } from '../cells/text.js';
 import { AmbiguityError } from '../ImportError.js';
+import { chooseDuration } from './chooseDuration.js';
 
-// The readings of a time differ by a factor of at least 24, so at most one fits a range of splits.
-const CROSS_TRAINING_SPLIT_SEC = { min: 30, max: 700 };
-const TYPICAL_DURATION_SEC = { min: 180, max: 8 * SECONDS_PER_HOUR };
 const SPLIT_SUFFIX_PATTERN = / ?(?:min ?)?\/ ?500 ?m?$/;
 
 /**
@@ -70,10 +66,10 @@ function readFigures({ cells, text }, { type, machine }, context) {
   const hasSplit = isRowingType(type) || machine === 'ski';
   const splits = hasSplit ? listCellDurations(cells.split, context) : [];
   const splitSec = splits.find((seconds) => isInRange(seconds, RANGES.splitSec)) ?? null;
-  const figures = { distanceM: distanceM || null, splitSec };
-  const work = { ...figures, durationSec: chooseDuration(durations, figures, hasSplit) || null };
+  const durationSec = chooseDuration(durations, { type, distanceM, splitSec });
+  const work = { durationSec, distanceM: distanceM || null, splitSec };
   // Concept2 derives its pace from time and distance, so the pace cannot supply either.
-  if (context.origin === 'concept2' || (work.durationSec && work.distanceM)) return work;
+  if (context.origin === 'concept2' || (durationSec && distanceM)) return work;
 
   const isSplitInvalid = hasSplit && text.split && splits[0] !== 0 && !splitSec;
   return isSplitInvalid ? { error: `${quoteCell(text.split)} isn't a split per 500 m` } : completeWork(work);
@@ -82,29 +78,10 @@ function readFigures({ cells, text }, { type, machine }, context) {
 /** The readings of the first readable cell. */
 function listCellDurations(cells = [], { timeNotationByColumn, timeNotation }) {
   for (const { text, column } of cells) {
-    const { units, allowsClockPoint } = timeNotationByColumn.get(column);
+    const { listReadings, allowsClockPoint } = timeNotationByColumn.get(column);
     const clockText = allowsClockPoint && timeNotation === 'clock' ? toClockNotation(text) : null;
-    const durations = listDurations(clockText ?? text.replace(SPLIT_SUFFIX_PATTERN, ''), units);
+    const durations = listReadings(clockText ?? text.replace(SPLIT_SUFFIX_PATTERN, ''));
     if (durations.length > 0) return durations;
   }
   return [];
-}
-
-function chooseDuration(durations, { distanceM, splitSec }, hasSplit) {
-  const [literalSec] = durations;
-  if (!literalSec) return null;
-  if (!distanceM) return durations.find((seconds) => isInRange(seconds, TYPICAL_DURATION_SEC)) ?? literalSec;
-
-  const splitRange = hasSplit ? RANGES.splitSec : CROSS_TRAINING_SPLIT_SEC;
-  const isPlausible = (durationSec) => isInRange(computeSplitSec(durationSec, distanceM), splitRange);
-  const agreesWithSplit = (durationSec) => !hasSplitMismatch({ durationSec, distanceM, splitSec });
-  const confirmedSec =
-    splitSec && [...durations, restoreHours(literalSec, { distanceM, splitSec })].find(agreesWithSplit);
-  return confirmedSec || (durations.find(isPlausible) ?? literalSec);
-}
-
-// Excel saves 1:02:03.4 as 02:03.4. Distance and split show how many hours it dropped.
-function restoreHours(durationSec, figures) {
-  const hourCount = Math.round((completeWork(figures).durationSec - durationSec) / SECONDS_PER_HOUR);
-  return durationSec + Math.max(hourCount, 0) * SECONDS_PER_HOUR;
 }
