@@ -9,7 +9,7 @@ import { createIdTokenProvider } from './idTokenProvider.js';
 import { createMemoryMediaStore } from './memoryMediaStore.js';
 import { createNotifier } from './notifier.js';
 import { readSettings } from './settings.js';
-import { sharer } from './sharer.js';
+import { createSharer } from './sharer.js';
 import { systemSettings } from './systemSettings.js';
 import { createUnavailableBilling } from './unavailableBilling.js';
 
@@ -25,7 +25,7 @@ export function createPhoneServices() {
     notifier: createNotifier(),
     mediaStore: createMemoryMediaStore({ createId: commonServices.createId }),
     billing: createUnavailableBilling(),
-    sharer,
+    sharer: createSharer(),
     fileReader,
     deleteCacheFile,
     systemSettings,

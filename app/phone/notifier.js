@@ -48,7 +48,7 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
-/** The Notifier for phones. */
+/** @returns {import('../../src/shared/services/Notifier.js').Notifier} */
 export function createNotifier() {
   const permissionListeners = new Set();
   // Without a handler, a notification that arrives while the app is open is discarded.

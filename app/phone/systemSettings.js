@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-/** The SystemSettings for phones. */
+/** @type {import('../../src/shared/services/SystemSettings.js').SystemSettings} */
 export const systemSettings = {
   open: () => Linking.openSettings(),
 };

@@ -8,8 +8,8 @@
  * @property {() => Promise<string[]>} listPendingIds Includes those scheduled by earlier launches.
  * @property {() => Promise<NotificationPermission>} permission Never prompts the user.
  * @property {() => Promise<NotificationPermission>} requestPermission Prompts while undetermined.
- * @property {(listener: () => void) => () => void} subscribeToPermission Calls `listener` whenever the
- *   permission may have changed. Returns the unsubscribe function.
+ * @property {(listener: () => void) => () => void} subscribeToPermission Calls `listener` after a prompt
+ *   and on every return to the foreground. Returns the unsubscribe function.
  * @property {(listener: (id: string) => void) => () => void} subscribeToTaps Reports the id of each
  *   tapped notification once, including the one that launched the app. Returns the unsubscribe function.
  */
