@@ -10,6 +10,7 @@ import { readImportFile } from '../src/features/transfer/utils/readImportFile.js
 const ANSWERS_BY_FLAG = {
   'day-first': { dateOrder: 'dayFirst' },
   'month-first': { dateOrder: 'monthFirst' },
+  'year-first': { dateOrder: 'yearFirst' },
   'clock-times': { timeNotation: 'clock' },
   'decimal-times': { timeNotation: 'decimal' },
 };
@@ -28,8 +29,8 @@ async function readLogbookFile(path, answers) {
   return file;
 }
 
-function describeFlags(question) {
-  const flags = FLAGS.filter((flag) => question.key in ANSWERS_BY_FLAG[flag]);
+function describeFlags({ key, options }) {
+  const flags = options.map(({ value }) => FLAGS.find((flag) => ANSWERS_BY_FLAG[flag][key] === value));
   return ` Pass ${flags.map((flag) => `--${flag}`).join(' or ')}.`;
 }
 

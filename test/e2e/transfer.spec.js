@@ -86,7 +86,7 @@ test('an estimated effort is marked until the rower changes it', async ({ page }
 test('of several files, the one with ambiguous dates gets a question', async ({ page }) => {
   await openAsNewRower(page, 'Import');
   await chooseImportFiles(page, [SEASON_FILE, AMBIGUOUS_DATES_FILE]);
-  await getButton(page, '4 March 2024').click();
+  await getButton(page, '4 March 2024, Month first').click();
   await expect(getText(page, '4 Mar 2024 – 4 May 2024')).toBeVisible();
   await expect(getButton(page, 'Import 7 sessions')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   selectLocalValue,
   selectRecordsById,
 } from '#shared/state';
+import { mapInChunks } from './utils/mapInChunks.js';
 import { planImport } from './utils/merge/planImport.js';
 
 // The `deletedAt` values of tombstones written by an undo. Unlike a session that the user deleted,
@@ -27,24 +28,24 @@ export const selectPastImports = createSelector(selectRecordsById, (recordsById)
   return Object.values(importsByTimestamp).sort((first, second) => second.importedAt - first.importedAt);
 });
 
-/** Resolves to the `planImport` result of `files` for the current log. It changes nothing. */
+/**
+ * Resolves to the `planImport` result of `files` for the current log, and changes nothing.
+ * `importedAt` is fixed here, so that a retry after a failed write continues the same import.
+ */
 export function previewImport(files) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     const undoTimestamps = new Set(selectUndoTimestamps(getState()));
     const records = Object.values(selectRecordsById(getState()));
-    return planImport(
-      files,
-      records.filter(({ deletedAt }) => !undoTimestamps.has(deletedAt)),
-    );
+    const existingRecords = records.filter(({ deletedAt }) => !undoTimestamps.has(deletedAt));
+    return { importedAt: clock.now(), ...(await planImport(files, existingRecords)) };
   };
 }
 
 /** Adds `records` and replaces `settings`. Resolves to the argument that `undoImport` takes. */
-export function applyImport({ records, settings }, { onProgress } = {}) {
-  return async (dispatch, getState, { clock }) => {
-    const importedAt = clock.now();
+export function applyImport({ importedAt, records, settings }, { onProgress } = {}) {
+  return async (dispatch, getState) => {
     const replacedSettings = settings.map(({ id }) => selectRecordsById(getState())[id]);
-    const markedRecords = records.map((record) => ({ ...record, importedAt }));
+    const markedRecords = await mapInChunks(records, (record) => ({ ...record, importedAt }));
     await dispatch(importRecords(markedRecords, { onProgress }));
     // Merging keeps the fields that a backup omits.
     await dispatch(saveRecords(settings.map((record, index) => ({ ...replacedSettings[index], ...record }))));

@@ -133,3 +133,7 @@ test('each row outside the limits is skipped with its number and reason', async 
     { row: 7, reason: 'The date is in the future' },
   ]);
 });
+
+test('an unquoted comma stays in a comment that precedes a trailing comma', async () => {
+  assert.equal((await importSession(`${FILES_BY_HEADER[2015]} then fast,`)).notes, 'Even, then fast');
+});

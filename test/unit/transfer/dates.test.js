@@ -81,3 +81,8 @@ test('the answer applies to every row', async () => {
   const { records } = await importTexts([buildFile(['02/03/2024', '04/03/2024'])], { answers });
   assert.deepEqual(listFields(records, 'localDate'), ['2024-02-03', '2024-04-03']);
 });
+
+test('two-digit dates that vary only at the end give a question about the year', async () => {
+  const { question } = await importTexts([buildFile(['24-01-13', '24-01-14'])]);
+  assert.deepEqual(listFields(question.options, 'label'), ['24 January 2013', '13 January 2024']);
+});

@@ -77,3 +77,8 @@ test('one logged session matches only its closest row', async () => {
   });
   assert.deepEqual(listFields(records, 'durationSec'), [440.4]);
 });
+
+test('a copied row with other figures under the same id is a session of its own', async () => {
+  const text = buildConcept2Csv([{ id: 1 }, { id: 1, seconds: 450 }]);
+  assert.deepEqual(await countOutcomes([text]), { added: 2, duplicates: 0 });
+});

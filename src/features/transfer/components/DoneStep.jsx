@@ -3,6 +3,7 @@ import { Banner, Button, EmptyState, StackScreen } from '#shared/components';
 import { SAVE_FAILED_MESSAGE } from '#shared/copy';
 import { useUndoImport } from '../hooks/useUndoImport.js';
 import { describeDateRange, describeRecordCounts } from '../utils/describeRecords.js';
+import { FoundBestsSection } from './FoundBestsSection.jsx';
 
 export function DoneStep({ pastImport, onUndone }) {
   const navigation = useNavigation();
@@ -23,6 +24,7 @@ export function DoneStep({ pastImport, onUndone }) {
   return (
     <StackScreen title="Import" footer={footer}>
       <EmptyState icon="check" title="Added to your log" message={lines.filter(Boolean).join('\n')} />
+      <FoundBestsSection records={records} />
     </StackScreen>
   );
 }

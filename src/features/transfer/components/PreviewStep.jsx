@@ -1,14 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Banner, Button, ListCard, ListRow, StackScreen, Toggle } from '#shared/components';
 import { formatCount } from '#shared/utils';
 import { FoundBestsSection } from './FoundBestsSection.jsx';
 import { PreviewSummary } from './PreviewSummary.jsx';
 import { RowProblemList } from './RowProblemList.jsx';
 
-export function PreviewStep({ files, plan, errorBanner, onImport, onChooseFiles }) {
-  const [restoresDeleted, setRestoresDeleted] = useState(false);
-  // An account that already has some of a backup's records probably has newer settings too.
-  const [restoresSettings, setRestoresSettings] = useState(plan.duplicateCount === 0);
+export function PreviewStep({ step, errorBanner, onChangeOptions, onImport, onChooseFiles }) {
+  const { files, plan, options } = step;
+  const { restoresDeleted, restoresSettings } = options;
   const records = useMemo(
     () => (restoresDeleted ? [...plan.records, ...plan.deletedSessions] : plan.records),
     [plan, restoresDeleted],
@@ -21,7 +20,7 @@ export function PreviewStep({ files, plan, errorBanner, onImport, onChooseFiles 
   const footer = (
     <>
       {errorBanner}
-      {hasChanges && <Button label={importLabel} onPress={() => onImport({ records, settings })} />}
+      {hasChanges && <Button label={importLabel} onPress={() => onImport({ ...plan, records, settings })} />}
       <Button
         label="Choose other files"
         variant={hasChanges ? 'plain' : 'primary'}
@@ -45,7 +44,7 @@ export function PreviewStep({ files, plan, errorBanner, onImport, onChooseFiles 
             title={`Bring back ${formatCount(plan.deletedSessions.length, 'deleted session')}`}
             subtitle="Deleted from your log after an earlier import."
             isOn={restoresDeleted}
-            onChange={setRestoresDeleted}
+            onChange={(isOn) => onChangeOptions({ restoresDeleted: isOn })}
           />
         )}
         {plan.settings.length > 0 && (
@@ -53,7 +52,7 @@ export function PreviewStep({ files, plan, errorBanner, onImport, onChooseFiles 
             title="Restore settings"
             subtitle="Replaces your name, baseline 2k, units, main goal and Log tonight reminder."
             isOn={restoresSettings}
-            onChange={setRestoresSettings}
+            onChange={(isOn) => onChangeOptions({ restoresSettings: isOn })}
           />
         )}
         <FoundBestsSection records={records} />

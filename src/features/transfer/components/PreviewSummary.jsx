@@ -2,7 +2,7 @@ import { formatNumber } from '@bowball/domain';
 import { View } from 'react-native';
 import { FigureTiles, ListCard, ListRow } from '#shared/components';
 import { layout } from '#shared/theme';
-import { formatCount } from '#shared/utils';
+import { formatCount, joinDetails } from '#shared/utils';
 import { describeDateRange, describeRecordCounts, filterSessions } from '../utils/describeRecords.js';
 
 export function PreviewSummary({ files, records, duplicateCount }) {
@@ -14,7 +14,13 @@ export function PreviewSummary({ files, records, duplicateCount }) {
     { label: 'New sessions', value: formatNumber(sessions.length) },
     { label: 'Duplicates', value: formatNumber(duplicateCount) },
   ];
-  const skippedCount = files.reduce((total, file) => total + file.skipped.length, 0);
+  const [skippedCount, warningCount] = ['skipped', 'warnings'].map((key) =>
+    files.reduce((total, file) => total + file[key].length, 0),
+  );
+  const problemCounts = joinDetails(
+    skippedCount > 0 && `${formatCount(skippedCount, 'row')} skipped`,
+    warningCount > 0 && `${formatCount(warningCount, 'row')} to check`,
+  );
 
   return (
     <View style={layout.stack}>
@@ -25,7 +31,9 @@ export function PreviewSummary({ files, records, duplicateCount }) {
           title={describeDateRange(sessions) || 'No new sessions'}
           subtitle={fileLabel}
         />
-        {otherRecordCounts ? <ListRow icon="goal" title={otherRecordCounts} /> : null}
+        {otherRecordCounts ? (
+          <ListRow icon="goal" title="Also in this backup" subtitle={otherRecordCounts} />
+        ) : null}
         {duplicateCount > 0 && (
           <ListRow
             icon="copy"
@@ -33,13 +41,9 @@ export function PreviewSummary({ files, records, duplicateCount }) {
             subtitle="What is already in your log stays as it is."
           />
         )}
-        {skippedCount > 0 && (
-          <ListRow
-            icon="alert"
-            title={`${formatCount(skippedCount, 'row')} skipped`}
-            subtitle="The reasons are listed below."
-          />
-        )}
+        {problemCounts ? (
+          <ListRow icon="alert" title={problemCounts} subtitle="The reasons are listed below." />
+        ) : null}
         {sessions.some((session) => session.isRpeEstimated) && (
           <ListRow
             icon="info"

@@ -7,8 +7,14 @@ export function QuestionStep({ file, errorBanner, onAnswer }) {
     <StackScreen title="Import">
       {errorBanner}
       <EmptyState icon="info" title={title} message={text}>
-        {options.map(({ value, label }) => (
-          <Button key={value} label={label} variant="secondary" onPress={() => onAnswer(value)} />
+        {options.map(({ value, label, detail }) => (
+          <Button
+            key={value}
+            label={label}
+            detail={detail}
+            variant="secondary"
+            onPress={() => onAnswer(value)}
+          />
         ))}
       </EmptyState>
       <AppText variant="footnote" style={layout.centeredText}>

@@ -45,7 +45,10 @@ export function useImportFlow() {
       if (file.question) return { name: 'question', sources, sourceIndex: index, file };
       files.push(file);
     }
-    return { name: 'preview', files, plan: await dispatch(previewImport(files)) };
+    const plan = await dispatch(previewImport(files));
+    // An account that already has some of a backup's records probably has newer settings too.
+    const options = { restoresDeleted: false, restoresSettings: plan.duplicateCount === 0 };
+    return { name: 'preview', files, plan, options };
   }
 
   async function pickAndRead() {
@@ -77,6 +80,7 @@ export function useImportFlow() {
     chooseFiles: () => transition.run(pickAndRead, READ_FAILED_MESSAGE),
     answerQuestion: (value) => transition.run(() => readWithAnswer(value), READ_FAILED_MESSAGE),
     importSelection: (selection) => transition.run(() => saveSelection(selection), SAVE_FAILED_MESSAGE),
+    changeOptions: (changes) => setStep({ ...step, options: { ...step.options, ...changes } }),
     restart: () => setStep(START_STEP),
   };
 }

@@ -7,27 +7,26 @@ import { StartStep } from '../components/StartStep.jsx';
 import { useImportFlow } from '../hooks/useImportFlow.js';
 
 export function ImportScreen() {
-  const { step, progress, errorMessage, chooseFiles, answerQuestion, importSelection, restart } =
-    useImportFlow();
+  const { step, progress, errorMessage, ...actions } = useImportFlow();
   const errorBanner = errorMessage ? <Banner tone="error" message={errorMessage} /> : null;
 
   if (progress) return <ProgressStep {...progress} />;
   switch (step.name) {
     case 'question':
-      return <QuestionStep file={step.file} errorBanner={errorBanner} onAnswer={answerQuestion} />;
+      return <QuestionStep file={step.file} errorBanner={errorBanner} onAnswer={actions.answerQuestion} />;
     case 'preview':
       return (
         <PreviewStep
-          files={step.files}
-          plan={step.plan}
+          step={step}
           errorBanner={errorBanner}
-          onImport={importSelection}
-          onChooseFiles={chooseFiles}
+          onChangeOptions={actions.changeOptions}
+          onImport={actions.importSelection}
+          onChooseFiles={actions.chooseFiles}
         />
       );
     case 'done':
-      return <DoneStep pastImport={step.pastImport} onUndone={restart} />;
+      return <DoneStep pastImport={step.pastImport} onUndone={actions.restart} />;
     default:
-      return <StartStep errorBanner={errorBanner} onChooseFiles={chooseFiles} />;
+      return <StartStep errorBanner={errorBanner} onChooseFiles={actions.chooseFiles} />;
   }
 }

@@ -4,7 +4,7 @@ export class ImportError extends Error {
 }
 
 /**
- * A file with two valid readings. `question` is `{ key, title, text, options: [{ value, label }] }`;
+ * A file with two valid readings. `question` is `{ key, title, text, options: [{ value, label, detail }] }`;
  * read the file again with the chosen value in `answers[key]`.
  */
 export class AmbiguityError extends ImportError {

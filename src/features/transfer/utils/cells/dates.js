@@ -20,7 +20,7 @@ const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 /**
  * Parses a normalized date cell into `{ localDate, localTime }`, or null. `localTime` is null when
  * the cell has no time or has midnight, which stands for an unknown time.
- * `dateOrder` ("dayFirst" or "monthFirst") applies only to numeric dates that end in the year.
+ * `dateOrder` is "dayFirst", "monthFirst" or "yearFirst". A month name overrides the first two.
  */
 export function parseDateTime(text, dateOrder) {
   const dateTime = parseSerial(text) ?? parseWrittenDateTime(text, dateOrder);
@@ -65,7 +65,7 @@ function parseDate(text, dateOrder) {
 }
 
 function assignDateParts([first, second, third], dateOrder) {
-  if (/^\d{4}$/.test(first)) return { year: first, month: second, day: third };
+  if (/^\d{4}$/.test(first) || dateOrder === 'yearFirst') return { year: first, month: second, day: third };
   const isMonthFirst = findMonthNumber(first) || (dateOrder === 'monthFirst' && !findMonthNumber(second));
   return isMonthFirst
     ? { year: third, month: first, day: second }

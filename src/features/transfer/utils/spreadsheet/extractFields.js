@@ -6,20 +6,23 @@ const TIME_PART_UNITS = ['hours', 'minutes', 'seconds'];
 const TIME_PART_BASE = 60;
 
 /**
- * Maps a table row to `{ rowNumber, cells, text, notes, isMisaligned }`. `cells[field]` lists the
+ * Maps a table row to `{ cells, text, notes, isMisaligned }`. `cells[field]` lists the
  * field's non-blank `{ text, column }`, `text[field]` is the first of those texts, and `notes` is verbatim.
  */
-export function extractFields({ rowNumber, cells: rawCells }, layout) {
+export function extractFields({ cells: rawCells }, layout) {
   const cells = {};
   const text = {};
-  for (const [field, columns] of Object.entries(layout.columns)) {
-    const fieldCells = columns
-      .map((column) => ({ column, text: normalizeCell(rawCells[column.index] ?? '') }))
-      .filter((cell) => cell.text !== '');
+  for (const field of Object.keys(layout.columns)) {
+    const columns = layout.columns[field];
+    const fieldCells = [];
+    for (const column of columns) {
+      const cellText = normalizeCell(rawCells[column.index] ?? '');
+      if (cellText !== '') fieldCells.push({ column, text: cellText });
+    }
     cells[field] = columns[1]?.name === TIME_UNIT_NAME ? joinTimeParts(fieldCells) : fieldCells;
     text[field] = cells[field][0]?.text;
   }
-  return { rowNumber, cells, text, ...extractNotes(rawCells, layout) };
+  return { cells, text, ...extractNotes(rawCells, layout) };
 }
 
 // "Minutes" and "Seconds" are two parts of one time, unless the seconds are a total of their own.
@@ -32,11 +35,16 @@ function joinTimeParts(cells) {
 
 // Surplus cells come from an unquoted delimiter. It is harmless inside a final note, but inside a
 // number (5,250) it shifts every later cell.
-function extractNotes(rawCells, { columns, columnCount, delimiter, origin }) {
+function extractNotes(rawCells, { columns, columnCount, lastHeadingIndex, delimiter, origin }) {
   const [notesColumn] = columns.notes ?? (origin === 'custom' ? columns.description : null) ?? [];
   const notes = rawCells[notesColumn?.index] ?? '';
-  if (!rawCells.slice(columnCount).some((cell) => cell.trim())) return { notes, isMisaligned: false };
+  const lastCellIndex = rawCells.findLastIndex((cell) => cell.trim());
+  if (rawCells.length <= columnCount || lastCellIndex <= lastHeadingIndex)
+    return { notes, isMisaligned: false };
 
-  const isFinalNote = notesColumn?.index === columnCount - 1 && /[^\d\s:.]/.test(notes);
-  return { notes: rawCells.slice(columnCount - 1).join(delimiter), isMisaligned: !isFinalNote };
+  const isFinalNote = notesColumn?.index === lastHeadingIndex && /[^\d\s:.]/.test(notes);
+  return {
+    notes: rawCells.slice(lastHeadingIndex, lastCellIndex + 1).join(delimiter),
+    isMisaligned: !isFinalNote,
+  };
 }

@@ -5,7 +5,7 @@ export const TIME_UNIT_NAME = '(time unit)';
 export const NAMES_BY_FIELD = {
   date: ['date', 'date time', 'datetime', 'start date', 'timestamp', 'when', 'day'],
   startTime: ['start time', 'start', 'time day', 'started'],
-  time: ['duration', 'time taken', 'moving time', 'elapsed time', TIME_UNIT_NAME, 'time'],
+  time: ['duration', 'time taken', 'moving time', 'elapsed time', 'elapsed', TIME_UNIT_NAME, 'time'],
   distance: ['distance', 'dist'],
   split: ['split', 'pace', 'split time', 'splits', 'split pace'],
   restTime: ['rest time', 'rest'],

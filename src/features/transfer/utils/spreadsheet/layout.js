@@ -14,8 +14,8 @@ const SAMPLE_ROW_COUNT = 20;
 const DURATION_RATIO_RANGE = { min: 0.9, max: 1.25 };
 
 /**
- * Decides what a table's columns mean. Returns `{ origin, columns, columnCount, delimiter }`, where
- * `origin` is "concept2", "bowball" or "custom" and `columns` is keyed by field.
+ * Decides what a table's columns mean. In the result, `origin` is "concept2", "bowball" or "custom",
+ * and `columns` is keyed by field.
  */
 export function createLayout({ delimiter, headings, rows }) {
   const columns = matchColumns(headings);
@@ -25,7 +25,8 @@ export function createLayout({ delimiter, headings, rows }) {
   const origin = detectOrigin(headings, columns);
   if (origin === 'concept2' && columns.distance) columns.distance[0].unit ??= 'metres';
   if (origin === 'custom' && columns.time) Object.assign(columns, assignTimeColumns(columns, rows));
-  return { origin, columns, columnCount: headings.length, delimiter };
+  const lastHeadingIndex = headings.findLastIndex((heading) => heading.trim());
+  return { origin, columns, columnCount: headings.length, lastHeadingIndex, delimiter };
 }
 
 function detectOrigin(headings, { recordId, time, distance, split, age, weightClass }) {

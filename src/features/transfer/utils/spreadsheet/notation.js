@@ -1,7 +1,9 @@
 import { listDurations, toClockNotation } from '../cells/durations.js';
 import { parseDecimal, parseGroupedNumber } from '../cells/numbers.js';
+import { normalizeCell } from '../cells/text.js';
+import { mapInChunks } from '../mapInChunks.js';
 import { memoize } from '../memoize.js';
-import { inferDateOrder } from './dateOrder.js';
+import { listDateOrders } from './dateOrder.js';
 
 // A column with a larger bare number counts seconds.
 const MAX_BARE_MINUTES = 360;
@@ -9,36 +11,34 @@ const MAX_BARE_MINUTES = 360;
 const SUSPECT_FRACTION_COUNT = 6;
 
 /**
- * Infers from whole columns what no single cell shows. Returns the `dateOrder` and `timeNotation`
- * (null when unknown), and `timeNotationByColumn`, which has for each time and split column:
+ * Infers from whole columns what no single cell shows. Returns the possible `dateOrders`, and
+ * `timeNotationByColumn`, which has for each time and split column:
  * - `listReadings(text)`: `listDurations` with the units that a bare number can have in that column.
  * - `allowsClockPoint`: whether `7.20` can mean 7:20.
  * - `statedNotation`: "clock" or "decimal" when the heading settles that.
  */
-export function inferNotation(rows, layout, answers) {
+export async function inferNotation(rows, layout) {
+  const [dateColumn] = layout.columns.date;
   // A row of totals has no date, and its figures would distort the inference.
-  const datedRows = rows.filter((row) => /\d/.test(row.text.date ?? ''));
+  const datedRows = rows.filter(({ cells }) => /\d/.test(cells[dateColumn.index] ?? ''));
+  const readColumn = async ({ index }) =>
+    (await mapInChunks(datedRows, ({ cells }) => normalizeCell(cells[index] ?? ''))).filter(Boolean);
+
   const timeNotationByColumn = new Map();
   for (const field of ['time', 'split']) {
     for (const column of layout.columns[field] ?? []) {
-      const texts = datedRows.map((row) => row.cells[field].find((cell) => cell.column === column)?.text);
-      const { units, ...notation } = inferTimeNotation(texts.filter(Boolean), column, field);
-      timeNotationByColumn.set(column, {
-        listReadings: memoize((text) => listDurations(text, units)),
-        ...notation,
-      });
+      const { units, ...notation } =
+        column.unit === 'seconds'
+          ? { units: [column.unit] }
+          : inferTimeNotation(await readColumn(column), column, field);
+      const listReadings = memoize((text) => listDurations(text, units));
+      timeNotationByColumn.set(column, { listReadings, ...notation });
     }
   }
-  const dateTexts = datedRows.map((row) => row.text.date);
-  return {
-    dateOrder: inferDateOrder(dateTexts, layout) ?? answers.dateOrder ?? null,
-    timeNotation: answers.timeNotation ?? null,
-    timeNotationByColumn,
-  };
+  return { dateOrders: listDateOrders(await readColumn(dateColumn), layout), timeNotationByColumn };
 }
 
 function inferTimeNotation(texts, { unit, isClock }, field) {
-  if (unit === 'seconds') return { units: [unit] };
   const numbers = texts.filter((text) => parseGroupedNumber(text) !== null);
   if (!unit && numbers.some((text) => (parseDecimal(text) ?? Infinity) > MAX_BARE_MINUTES)) {
     return { units: ['seconds', 'minutes'] };

@@ -63,13 +63,13 @@ function buildSession(row, { dateTime, activity, work }, context) {
   return session;
 }
 
-function readDateTime({ date, startTime = '' }, { dateOrder, today }) {
+function readDateTime({ date, startTime = '' }, context) {
   if (!date) return { error: 'No date' };
-  const dateTime = resolveDateTime(date, dateOrder);
+  const dateTime = resolveDateTime(date, context);
   if (!dateTime || dateTime.localDate < EARLIEST_DATE) {
     return { error: `${quoteCell(date)} isn't a date with a day, month and year` };
   }
-  if (dateTime.localDate > today) return { error: 'The date is in the future' };
+  if (dateTime.localDate > context.today) return { error: 'The date is in the future' };
   return { ...dateTime, localTime: dateTime.localTime ?? parseTimeOfDay(startTime) };
 }
 

@@ -13,11 +13,11 @@ import { parseIntervalOutline } from './structure.js';
 export async function readSpreadsheet(text, { today, answers, onProgress }) {
   const table = await readTable(text);
   const layout = createLayout(table);
-  const rows = await mapInChunks(table.rows, (row) => extractFields(row, layout));
   const context = {
-    ...inferNotation(rows, layout, answers),
+    ...(await inferNotation(table.rows, layout)),
     origin: layout.origin,
     today,
+    answers,
     assignId: createIdAssigner(),
     // A log repeats a few workout names thousands of times.
     parseCachedActivity: memoize(parseActivity),
@@ -26,11 +26,11 @@ export async function readSpreadsheet(text, { today, answers, onProgress }) {
 
   const content = { origin: layout.origin, records: [], skipped: [], warnings: [] };
   function collectRow(row) {
-    const { record, error, warning } = readRow(row, context);
+    const { record, error, warning } = readRow(extractFields(row, layout), context);
     if (record) content.records.push(record);
     if (error) content.skipped.push({ row: row.rowNumber, reason: error });
     if (warning) content.warnings.push({ row: row.rowNumber, reason: warning });
   }
-  await mapInChunks(rows, collectRow, onProgress);
+  await mapInChunks(table.rows, collectRow, onProgress);
   return content;
 }

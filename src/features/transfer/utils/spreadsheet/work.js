@@ -30,7 +30,7 @@ export function readWork(row, activity, context) {
   if (consistentWorks.length === 1) return consistentWorks[0];
 
   const timeNotation =
-    context.timeNotationByColumn.get(pointCell.column).statedNotation ?? context.timeNotation;
+    context.timeNotationByColumn.get(pointCell.column).statedNotation ?? context.answers.timeNotation;
   if (!timeNotation) throw new AmbiguityError(createNotationQuestion(pointCell.text));
   return readAs(timeNotation);
 }
