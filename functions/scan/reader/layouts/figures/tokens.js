@@ -16,7 +16,7 @@ const TOKEN_PATTERNS = {
   ],
   word: [
     // The distance in the unit of a pace: "/500m", "Pace (500m)", "500m split".
-    /(?:[a-z]* ?\/ ?|per ?|\(\/?|av[eg]\.? ?)(?:500|1000?) ?m?(?![\d:])\)?/,
+    /(?:[a-z]* ?\/ ?|per ?|\(\/?|av[eg]\.? ?1?)(?:500|1000?) ?m?(?![\d:])\)?/,
     /500 ?m? ?(?:split|pace)/,
     /\/?[a-z]+(?:\/[a-z]+)*/,
   ],
@@ -36,6 +36,7 @@ const TOKEN_PATTERN = new RegExp(
   'gi',
 );
 
+const MIN_LEADING_ONE_CONFIDENCE = 0.9;
 // In text heights.
 const MAX_CHARACTER_PITCH = 1.05;
 const HALF_CHARACTER_WIDTH = 0.27;
@@ -51,6 +52,13 @@ function correctZeros(text) {
   return text
     .replace(/(?<=\d[:.,]?)o+(?![a-ln-z])|^o(?=$|m$|:)/gi, (letters) => '0'.repeat(letters.length))
     .replace(/0(?=ct)/gi, 'o');
+}
+
+/** The recogniser often reads "/500m" as "1500m", but with less confidence than it has in a real 1. */
+function correctSlashes(text, characters) {
+  return text.replace(/[1ijl](?=500 ?m)/gi, (match, index) =>
+    characters[index].confidence < MIN_LEADING_ONE_CONFIDENCE ? '/' : match,
+  );
 }
 
 function createToken(match, run, box) {
@@ -71,7 +79,7 @@ function createToken(match, run, box) {
 export function listTokens(textBoxes) {
   return textBoxes.flatMap((box) =>
     splitAtGaps(box).flatMap((run) => {
-      const text = correctZeros(joinText(run));
+      const text = correctSlashes(correctZeros(joinText(run)), run);
       return [...text.matchAll(TOKEN_PATTERN)].map((match) => createToken(match, run, box));
     }),
   );

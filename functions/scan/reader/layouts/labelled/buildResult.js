@@ -57,5 +57,6 @@ export function buildResult(screen) {
       restM: row.restTime && row.restDistance,
     }),
   );
-  return fromReadings({ summary, rows, isComplete: splits.isComplete || (rows.length === 0 && !title) });
+  const hasNoTable = rows.length === 0 && !screen.hasUnreadRows;
+  return fromReadings({ summary, rows, isComplete: splits.isComplete || (hasNoTable && !title) });
 }

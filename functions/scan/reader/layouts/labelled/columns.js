@@ -13,6 +13,7 @@ import { createPhrase, isLabel } from './elements.js';
 // In text heights.
 const MAX_HEADING_DISTANCE = 3.5;
 const MAX_HEADING_OFFSET = 2;
+const MAX_HEADING_STAGGER = 1.6;
 
 /** Lists the labels that can be headings, lowest first. A phrase that spans columns is several headings. */
 function listHeadings(elements, columns) {
@@ -25,12 +26,15 @@ function listHeadings(elements, columns) {
     .sort((first, second) => second.bottom - first.bottom);
 }
 
+function getHeadingDistance({ top, heading }) {
+  return (top - heading.bottom) / getHeight(heading.words[0]);
+}
+
 function isHeadingOf(heading, column, columns) {
-  const textHeight = getHeight(heading.words[0]);
   return (
     getCenterY(heading) < column.top &&
-    column.top - heading.bottom < MAX_HEADING_DISTANCE * textHeight &&
-    getHorizontalGap(column, heading) < MAX_HEADING_OFFSET * textHeight &&
+    getHeadingDistance({ ...column, heading }) < MAX_HEADING_DISTANCE &&
+    getHorizontalGap(column, heading) < MAX_HEADING_OFFSET * getHeight(heading.words[0]) &&
     maxBy(columns, (other) => -getHorizontalGap(other, heading)) === column
   );
 }
@@ -45,7 +49,10 @@ export function listColumns(figures) {
 export function listHeadedColumns(figures, elements) {
   const columns = listColumns(figures);
   const headings = listHeadings(elements, columns);
-  return columns
+  const headedColumns = columns
     .map((column) => ({ ...column, heading: headings.find((label) => isHeadingOf(label, column, columns)) }))
     .filter(({ heading }) => heading);
+  // Where a heading was not read, the label found instead stands well above the other headings.
+  const nearestDistance = Math.min(...headedColumns.map(getHeadingDistance));
+  return headedColumns.filter((column) => getHeadingDistance(column) < nearestDistance + MAX_HEADING_STAGGER);
 }

@@ -6,7 +6,7 @@ import { CONFIDENCE } from '../../../readings.js';
 const MEMORY_SCREEN = /view ?detail|^(time ?)?meter(?!s)/m;
 const LIVE_SCREEN = /^(ave|projected)$/m;
 const OTHER_SPORT_PACE = /(\/|per) ?(km|mi(le)?|100 ?(m|yd))\b/;
-const OTHER_SPORT_NAME = /\b(run|running|treadmill|walk|ride|cycling|swim|swimming)\b/;
+const OTHER_SPORT_NAME = /\b(run|running|treadmill|walk|ride|cycling|swim|swimming)\b|rpm/;
 const ROWING_PACE = /(\/|per) ?500/;
 const ROWING_WORD = /(\b|ing|door|noon|just)row(s|ed|er|ing)?\b|erg\b|waterrower|concept ?2|stroke|\bs\/m\b/;
 const PERIOD_TOTALS =

@@ -98,3 +98,9 @@ export function findTable(elements) {
   const table = maxBy(tables, ({ cellCount }) => cellCount);
   return { rows: table.rows.filter(({ kind }) => kind !== 'average'), bounds: table.bounds };
 }
+
+/** True when lines of bare figures follow one another, as in a table whose headings were not read. */
+export function hasUnlabelledRows(elements) {
+  const isUnlabelled = (line) => !line.some(isLabel);
+  return listRowRuns(elements).some((lines) => lines.filter(isUnlabelled).length >= MIN_ROWS);
+}

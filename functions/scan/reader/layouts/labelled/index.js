@@ -14,7 +14,7 @@ import {
   isMonitorScreen,
 } from './context.js';
 import { listElements } from './elements.js';
-import { findTable } from './findTable.js';
+import { findTable, hasUnlabelledRows } from './findTable.js';
 import { estimateWork, findTotalRow, resolveSplits } from './splits.js';
 import { chooseReading, chooseWork, listCandidates } from './summary.js';
 
@@ -40,12 +40,13 @@ function readFigures(elements, machine) {
   };
 }
 
-function isRowingResult({ text, machine, candidates, work, splits }) {
+function isRowingResult({ text, machine, candidates, work, splits, hasUnreadRows }) {
   // A printed pace that agrees with time and distance per 500 m identifies the sport without any word.
   if ([work, ...splits.rows].some((row) => isConsistent(row, machine))) return true;
+  if (hasUnreadRows || hasOtherSubject(text)) return false;
   // A runner's "spm" counts steps, and is far above any stroke rate.
   const hasStrokeRate = isInRange(chooseReading(candidates, 'rate')?.value, RANGES.rateSpm);
-  return (hasStrokeRate || hasRowingWords(text)) && !hasOtherSubject(text);
+  return hasStrokeRate || hasRowingWords(text);
 }
 
 /** Reads an app's screenshot or another maker's monitor: labelled figures and a table of splits. */
@@ -57,12 +58,14 @@ export async function readLabelledScreen(scene) {
   if (isMonitorScreen(text) || hasOtherSportPace(text) || isHistory(dateTokens)) return null;
 
   const machine = findMachine(text);
-  const { candidates, rows } = readFigures(listElements(tokens), machine);
+  const elements = listElements(tokens);
+  const { candidates, rows } = readFigures(elements, machine);
   const printedWork = chooseWork(candidates, machine);
   const work = printedWork ?? (hasSplitWords(text) ? estimateWork(rows, machine) : null);
   if (!work) return null;
 
   const splits = resolveSplits(rows, printedWork ?? {}, machine);
-  const screen = { text, machine, dateTokens, candidates, work, splits };
+  const hasUnreadRows = rows.length === 0 && hasUnlabelledRows(elements);
+  const screen = { text, machine, dateTokens, candidates, work, splits, hasUnreadRows };
   return isRowingResult(screen) ? buildResult(screen) : null;
 }

@@ -70,5 +70,6 @@ export function chooseWork(candidates, machine) {
   const work = completeReadings({ time, distance }, machine, Math.min(time.confidence, distance.confidence));
   if (!isInRange(work.pace.value, RANGES.splitSec)) return null;
   // A pace that disagrees is either that of the last stroke or the sign of a misread total.
-  return pace ? setConfidence(work, CONFIDENCE.doubtful) : work;
+  const isCertain = !pace && distance.rank !== UNIT_ONLY_RANK;
+  return isCertain ? work : setConfidence(work, CONFIDENCE.doubtful);
 }

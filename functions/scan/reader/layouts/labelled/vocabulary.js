@@ -35,10 +35,11 @@ const QUANTITIES = {
   restDistance: { label: /^rest(dist(ance)?|met(er|re)s|m)$/, unit: /^k?m$/, parse: parseDistanceFigure },
 };
 
-const QUALIFIERS = /av(erage|g|e)|mean|total|overall|work(out)?|moving|elapsed|active|session|row(ing|ed)/g;
-const PREFERRED_QUALIFIER = /av(erage|g|e)|mean|work(?!out)|moving|active/;
-// These can include rests and pauses.
-const INCLUSIVE_QUALIFIER = /total|overall|elapsed/;
+const QUALIFIERS =
+  /av(erage|g|e)|mean|tot(al)?|overall|work(out)?|moving|elapsed|active|session|row(ing|ed)/g;
+const PREFERRED_LABEL = /av(erage|g|e)|mean|work(?!out)|moving|active/;
+// A total can include rests and pauses, and a lone "m" can belong to an elevation.
+const FALLBACK_LABEL = /tot|overall|elapsed|^m$/;
 // Labels of figures that are no total or average of the workout.
 const OTHER_LABEL =
   /max|minimum|^min[hpsr]|best|fastest|peak|current|target|goal|proj|predict|remain|paceboat|start|^end|week|month|season|lifetime|elev|ascent|descent|length|drive|stroke|cal|energy|watt|power|drag|speed/;
@@ -58,7 +59,7 @@ export function classifyLabel(text) {
   const name = compactText === 'elapsed' ? 'time' : compactText.replace(QUALIFIERS, '');
   const quantity = Object.keys(QUANTITIES).find((key) => QUANTITIES[key].label.test(name));
   if (!quantity) return OTHER_LABEL.test(compactText) ? { quantity: 'other' } : null;
-  const rank = Number(PREFERRED_QUALIFIER.test(compactText)) - Number(INCLUSIVE_QUALIFIER.test(compactText));
+  const rank = Number(PREFERRED_LABEL.test(compactText)) - Number(FALLBACK_LABEL.test(compactText));
   return { quantity, rank, unit: getLabelUnit(name) };
 }
 
