@@ -4,7 +4,6 @@ import { buildScanResult, TWO_PAGE_WORKOUT } from '../support/scanResults.js';
 import { createRower, getButton, getField, getText, openApp, setClock } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import {
-  expectSampleReview,
   expectWorkingBlankForm,
   openScan,
   pickPhoto,

@@ -1,4 +1,5 @@
 import { buildPlannedSession } from '../support/records.js';
+import { createTestAccount } from '../support/server.js';
 import { createRower, getButton, getField, getText, openApp } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { expectSampleReview, expectWorkingBlankForm, openScan, scanPhoto } from './support/scan.js';
@@ -37,6 +38,16 @@ test("offline, manual entry keeps the planned session's draft", async ({ page, c
   await expect(getText(page, 'Scanning needs a connection')).toBeVisible();
   await getButton(page, 'Enter by hand').click();
   await expect(getField(page, 'Time')).toHaveValue('45:00.0');
+});
+
+test('the paywall prompt appears when another phone has used the last scan', async ({ page }) => {
+  const { login, refs } = await createTestAccount({ tier: 'free', scansUsed: 1 });
+  await openApp(page, login);
+  const route = await startInterceptedScan(page);
+  await refs.user.update({ 'scanQuota.used': 2 });
+  await route.continue();
+
+  await expect(getText(page, 'No scans left this week')).toBeVisible();
 });
 
 test('after a service error, the same photo can be sent again', async ({ page }) => {

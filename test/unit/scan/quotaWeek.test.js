@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MS_PER_DAY } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getCurrentQuota } from '../../../functions/scan/quotaWeek.js';
 
 const INITIAL_QUOTA = { used: 0, resetsAt: 0 };

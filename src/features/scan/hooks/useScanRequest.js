@@ -38,6 +38,7 @@ export function useScanRequest({ previousScan, onScanned }) {
   }
 
   async function sendRequest(requestPromise) {
+    abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setState({ ...IDLE, isReading: true });
@@ -67,6 +68,7 @@ export function useScanRequest({ previousScan, onScanned }) {
     onScanned(scan);
   }
 
+  // Once this is idle, useFinishedScan cancels the scan on the server.
   function cancelRequest() {
     abortControllerRef.current.abort();
     setState(IDLE);

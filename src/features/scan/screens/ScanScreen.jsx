@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, StackScreen, Tag } from '#shared/components';
+import { Button, StackScreen } from '#shared/components';
 import { CameraCapture } from '../components/capture/CameraCapture.jsx';
 import { FinishedScanBanner } from '../components/capture/FinishedScanBanner.jsx';
-import { ProblemCard } from '../components/capture/ProblemCard.jsx';
-import { QuotaCard } from '../components/capture/QuotaCard.jsx';
 import { ReadingProgress } from '../components/capture/ReadingProgress.jsx';
-import { ScanGuide } from '../components/capture/ScanGuide.jsx';
-import { SourceButtons } from '../components/capture/SourceButtons.jsx';
+import { ScanStart } from '../components/capture/ScanStart.jsx';
 import { useFinishedScan } from '../hooks/useFinishedScan.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { usePhotoSources } from '../hooks/usePhotoSources.js';
-import { useScanAllowanceLabel, useScansLeft } from '../hooks/useScanAllowance.js';
 import { useScanRequest } from '../hooks/useScanRequest.js';
 import { SCAN_PROBLEMS } from '../utils/scanProblems.js';
 
@@ -21,10 +16,8 @@ import { SCAN_PROBLEMS } from '../utils/scanProblems.js';
  */
 export function ScanScreen({ navigation, route }) {
   const { draft, previousScan, photo } = route.params ?? {};
-  const isNextPage = Boolean(previousScan);
+  const title = previousScan ? 'Add page' : 'Scan';
   const isOnline = useIsOnline();
-  const scansLeft = useScansLeft();
-  const allowanceLabel = useScanAllowanceLabel();
 
   const scanRequest = useScanRequest({
     previousScan,
@@ -33,16 +26,15 @@ export function ScanScreen({ navigation, route }) {
   });
   const sources = usePhotoSources({ onPhoto: scanRequest.scanPhoto, onProblem: scanRequest.showProblem });
 
-  // The server may have counted an unanswered request, so its retry takes priority over everything else.
-  const isAwaitingRetry = Boolean(SCAN_PROBLEMS[scanRequest.problem]?.isUnanswered);
-  const finishedScan = useFinishedScan(isOnline && !scanRequest.isReading && !isAwaitingRetry);
+  // An unanswered request must not be cancelled while the rower can still retry it.
+  const isUnanswered = Boolean(SCAN_PROBLEMS[scanRequest.problem]?.isUnanswered);
+  const finishedScan = useFinishedScan(isOnline && !scanRequest.isReading && !isUnanswered);
 
   const scanRoutePhoto = useEffectEvent(scanRequest.scanPhoto);
   useEffect(() => {
     if (photo) scanRoutePhoto(photo);
   }, [photo]);
 
-  const title = isNextPage ? 'Add page' : 'Scan';
   if (sources.isCameraOpen) {
     return (
       <CameraCapture
@@ -54,48 +46,22 @@ export function ScanScreen({ navigation, route }) {
     );
   }
   if (scanRequest.isReading) {
+    const cancelButton = <Button label="Cancel" variant="secondary" onPress={scanRequest.cancelRequest} />;
     return (
-      <StackScreen
-        title={title}
-        footer={<Button label="Cancel" variant="secondary" onPress={scanRequest.cancelRequest} />}
-      >
+      <StackScreen title={title} footer={cancelButton}>
         <ReadingProgress imageRef={scanRequest.request?.imageRef} />
       </StackScreen>
     );
   }
-
-  const isOverQuota = scansLeft === 0 && !isNextPage && !isAwaitingRetry;
-  const problem = isOnline || isAwaitingRetry ? scanRequest.problem : 'offline';
-  const footer = (
-    <>
-      {isOnline && !isOverQuota && !isAwaitingRetry && (
-        <SourceButtons
-          isPrimary={!SCAN_PROBLEMS[problem]?.action}
-          onOpenCamera={sources.openCamera}
-          onOpenLibrary={sources.openLibrary}
-        />
-      )}
-      <Button
-        label={isNextPage ? 'Back to review' : 'Enter by hand'}
-        variant="plain"
-        isCompact
-        onPress={isNextPage ? navigation.goBack : () => navigation.replace('LogSession', { draft })}
-      />
-    </>
-  );
-
   return (
-    <StackScreen title={title} headerRight={!isNextPage && <Tag label={allowanceLabel} />} footer={footer}>
-      {finishedScan && <FinishedScanBanner scan={finishedScan} onReview={scanRequest.completeScan} />}
-      <View aria-live="polite" style={styles.content}>
-        {isOverQuota && <QuotaCard />}
-        {!isOverQuota && problem && <ProblemCard problem={problem} onRetry={scanRequest.retryRequest} />}
-        {!isOverQuota && !problem && <ScanGuide isNextPage={isNextPage} />}
-      </View>
-    </StackScreen>
+    <ScanStart
+      title={title}
+      draft={draft}
+      isNextPage={Boolean(previousScan)}
+      problem={isOnline || isUnanswered ? scanRequest.problem : 'offline'}
+      banner={finishedScan && <FinishedScanBanner scan={finishedScan} onReview={scanRequest.completeScan} />}
+      sources={sources}
+      onRetry={scanRequest.retryRequest}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

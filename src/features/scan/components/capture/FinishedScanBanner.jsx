@@ -1,6 +1,6 @@
 import { Banner } from '#shared/components';
 
-const TITLE = 'Your last scan had already finished';
+const TITLE = 'Your last scan had finished';
 
 export function FinishedScanBanner({ scan, onReview }) {
   if (scan.result.status !== 'parsed') {

@@ -7,7 +7,7 @@ const CORNERS_PATH = 'M1 14V1h13M86 1h13v13M99 86v13H86M14 99H1V86';
 /** Corner marks around a square, the shape of a Concept2 screen. */
 export function FrameGuide({ style, children }) {
   return (
-    <View aria-hidden testID="frame-guide" style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       {children}
       <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Path

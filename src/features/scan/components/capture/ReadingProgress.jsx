@@ -1,16 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { AppText } from '#shared/components';
 import { colors, layout, surfaces } from '#shared/theme';
-import { usePhotoUri } from '../../hooks/usePhotoUri.js';
+import { usePhotoUris } from '../../hooks/usePhotoUris.js';
 
 const SWEEP_DURATION_MS = 1400;
 const REPEAT_FOREVER = -1;
 const BACKDROP_BLUR_RADIUS = 24;
 
+/** `imageRef` is undefined while the photo is being prepared. */
 export function ReadingProgress({ imageRef }) {
-  const uri = usePhotoUri(imageRef);
+  const imageRefs = useMemo(() => (imageRef ? [imageRef] : []), [imageRef]);
+  const [uri] = usePhotoUris(imageRefs);
   const sweepPercent = useSharedValue(0);
   const sweepStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${sweepPercent.get()}%` }] }));
 

@@ -1,15 +1,18 @@
+import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '#shared/components';
+import { IconButton, SegmentedControl } from '#shared/components';
 import { layout, spacing, surfaces } from '#shared/theme';
 import { useZoomGesture } from '../../hooks/useZoomGesture.js';
 
-/** The photo at full screen, with pinch, drag and double-tap zoom. */
-export function PhotoViewer({ uri, onClose }) {
+/** The photos at full screen, with pinch, drag and double-tap zoom. */
+export function PhotoViewer({ uris, initialIndex, onClose }) {
   const insets = useSafeAreaInsets();
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const { gesture, zoomStyle } = useZoomGesture();
+  const pageOptions = uris.map((_, index) => ({ value: index, label: `Page ${index + 1}` }));
   return (
     <Modal
       statusBarTranslucent
@@ -25,7 +28,7 @@ export function PhotoViewer({ uri, onClose }) {
             <Animated.Image
               accessible
               aria-label="Your monitor photo"
-              source={{ uri }}
+              source={{ uri: uris[selectedIndex] }}
               resizeMode="contain"
               style={[layout.fill, zoomStyle]}
             />
@@ -37,6 +40,16 @@ export function PhotoViewer({ uri, onClose }) {
           onPress={onClose}
           style={[styles.closeButton, { top: insets.top + spacing.md }]}
         />
+        {uris.length > 1 && (
+          <View style={[styles.pageControl, { bottom: insets.bottom + spacing.lg }]}>
+            <SegmentedControl
+              label="Page"
+              options={pageOptions}
+              value={selectedIndex}
+              onChange={setSelectedIndex}
+            />
+          </View>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -45,4 +58,5 @@ export function PhotoViewer({ uri, onClose }) {
 const styles = StyleSheet.create({
   viewer: { overflow: 'hidden' },
   closeButton: { position: 'absolute', right: spacing.lg },
+  pageControl: { position: 'absolute', right: spacing.lg, left: spacing.lg },
 });
