@@ -101,3 +101,9 @@ test('a split that contradicts time and distance gives a warning', async () => {
 test('a running total never fills a blank distance', async () => {
   assert.equal((await importSession(buildFile('Meters,Total meters,Time', ',9000,45:00'))).distanceM, null);
 });
+
+test('beside "Total time", a "Time" column that gives impossible splits is the time of day', async () => {
+  const rows = ['06:30,20:00,5000', '18:30,20:10,5000', '07:00,41:40,10000'];
+  const { records } = await importTexts([buildFile('Time,Total time,Distance', ...rows)]);
+  assert.deepEqual(listFields(records, 'durationSec'), [1200, 1210, 2500]);
+});

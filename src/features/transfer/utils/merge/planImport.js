@@ -20,8 +20,9 @@ export async function planImport(files, existingRecords) {
   const filePlans = [];
   for (const file of files) {
     const filePlan = await planFile(file, recordsById);
-    for (const record of [...filePlan.records, ...filePlan.deletedSessions])
+    for (const record of [...filePlan.records, ...filePlan.deletedSessions]) {
       recordsById.set(record.id, record);
+    }
     filePlans.push({ ...filePlan, hasEffort: ORIGINS_WITH_EFFORT.includes(file.origin) });
   }
 

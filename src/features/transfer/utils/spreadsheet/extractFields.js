@@ -28,8 +28,8 @@ export function extractFields({ cells: rawCells }, layout) {
 // "Minutes" and "Seconds" are two parts of one time, unless the seconds are a total of their own.
 function joinTimeParts(cells) {
   const parts = TIME_PART_UNITS.flatMap((unit) => cells.find((cell) => cell.column.unit === unit) ?? []);
-  if (parts.length < 2 || parts.slice(1).some(({ text }) => parseDecimal(text) >= TIME_PART_BASE))
-    return cells;
+  const hasTotal = parts.slice(1).some(({ text }) => parseDecimal(text) >= TIME_PART_BASE);
+  if (parts.length < 2 || hasTotal) return cells;
   return [{ ...parts[0], text: parts.map(({ text, column }) => text + column.unit).join('') }];
 }
 
@@ -39,8 +39,8 @@ function extractNotes(rawCells, { columns, columnCount, lastHeadingIndex, delimi
   const [notesColumn] = columns.notes ?? (origin === 'custom' ? columns.description : null) ?? [];
   const notes = rawCells[notesColumn?.index] ?? '';
   const lastCellIndex = rawCells.findLastIndex((cell) => cell.trim());
-  if (rawCells.length <= columnCount || lastCellIndex <= lastHeadingIndex)
-    return { notes, isMisaligned: false };
+  const hasSurplusCells = rawCells.length > columnCount && lastCellIndex > lastHeadingIndex;
+  if (!hasSurplusCells) return { notes, isMisaligned: false };
 
   const isFinalNote = notesColumn?.index === lastHeadingIndex && /[^\d\s:.]/.test(notes);
   return {
