@@ -53,6 +53,11 @@ test('a countdown that has not finished highlights every figure', async () => {
   assert.deepEqual(listHighlightedFields(result), WORK_FIELDS);
 });
 
+test('the totals are read after the big figure has gone blank', async () => {
+  const { parsed } = await readWithReplacedText({ '2:12': '' });
+  assertFieldsEqual(parsed, SAMPLE_WORKOUT, WORK_FIELDS);
+});
+
 test('the display of one interval is not a result', async () => {
   assert.equal(await readWithReplacedText({ split: 'interval' }), null);
 });

@@ -51,6 +51,15 @@ test('a memory screen is left to the memory layout', async () => {
   await fc.assert(property, { seed: 1, numRuns: 30 });
 });
 
+test('a memory screen whose headings were not read gives no result', async () => {
+  const property = fc.asyncProperty(createWorkoutArbitrary(), async (workout) => {
+    const { elements } = createMemoryScene(workout);
+    const isRead = ({ textBox }) => !['View Detail', 'time', 'meter'].includes(textBox?.text);
+    assert.equal(await readDrawnScene({ elements: elements.filter(isRead) }), null);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
 test('random text gives no result', async () => {
   const property = fc.asyncProperty(createGridArbitrary(fc.string({ minLength: 1 })), async (scene) => {
     assert.equal(await readDrawnScene(scene), null);

@@ -1,10 +1,12 @@
-import { maxBy } from '../../statistics.js';
+import { maxBy, median } from '../../statistics.js';
 import { joinText } from '../../text/decodeGreedy.js';
 import { getHeight, getHorizontalGap, listFollowing } from '../figures/bounds.js';
 import { isFigure } from '../figures/tokens.js';
 
 // As a fraction of the tallest figure. Smaller digits belong to a label, as in "projected m 30:00".
 const MIN_FIGURE_HEIGHT = 0.42;
+// Relative to the median figure. The big figure is momentary even if its label was not read.
+const MIN_BIG_FIGURE_SCALE = 1.3;
 const MAX_FIELD_COUNT = 7;
 // Distances from a figure to its label, in figure heights.
 const MAX_LABEL_GAP = 1.2;
@@ -19,7 +21,6 @@ const ROLE_PATTERNS = {
   forecast: /proj|jected|finish/,
   lastSplit: /sp[l1i]{2}t/,
   average: /^av[eg](?!r)/,
-  interval: /interval|rest/,
   momentary: /500|1000|wat|cal|s\/?p?m|rpm/,
 };
 
@@ -66,7 +67,7 @@ export async function readFields(tokens, scene) {
   const readField = async (figure) => {
     const detectedLabel = findLabel(figure, figures, tokens);
     const label = findRole(detectedLabel) ? detectedLabel : await rereadLabel(figure, scene);
-    const isBigFigure = figure === tallest && !detectedLabel.startsWith('m');
+    const isBigFigure = getHeight(figure) >= MIN_BIG_FIGURE_SCALE * median(figures.map(getHeight));
     return { ...figure, label, role: findRole(label) ?? (isBigFigure ? 'momentary' : 'total') };
   };
   return Promise.all(mainFigures.map(readField));

@@ -6,13 +6,13 @@ import { listTokens } from '../figures/tokens.js';
 import { readAveragePace } from './average.js';
 import { readFields } from './fields.js';
 
+const MIN_LABELLED_ROLES = 2;
 // A programmed piece is a round number of seconds or metres.
 const PIECE_STEPS = { time: [60, 5], distance: [500, 50] };
 
-/** During intervals the display covers only the current one, which is not the workout's result. */
-function isSinglePieceDisplay(fields) {
-  const hasRole = (role) => fields.some((field) => field.role === role);
-  return hasRole('momentary') && (hasRole('average') || hasRole('forecast')) && !hasRole('interval');
+function isLiveDisplay(fields) {
+  const roles = new Set(fields.map(({ role }) => role).filter((role) => role !== 'total'));
+  return roles.size >= MIN_LABELLED_ROLES && (roles.has('average') || roles.has('forecast'));
 }
 
 function findTotal(fields, parseFigure) {
@@ -52,8 +52,10 @@ function readMachine(work, tokens) {
 /** Reads the totals and the average from a Concept2 monitor's live screen. It shows no average rate. */
 export async function readLiveScreen(scene) {
   const tokens = listTokens(await scene.readTextBoxes());
+  // During intervals the display covers only the current one, which is not the workout's result.
+  if (tokens.some(({ text }) => /^(interval|rest)/.test(text))) return null;
   const fields = await readFields(tokens, scene);
-  if (!isSinglePieceDisplay(fields)) return null;
+  if (!isLiveDisplay(fields)) return null;
 
   const average = fields.find(({ role }) => role === 'average');
   const printed = {
