@@ -1,5 +1,5 @@
 // Mocks the native modules for which jest-expo has no working mock.
-import { beforeAll, beforeEach, jest } from '@jest/globals';
+import { beforeEach, jest } from '@jest/globals';
 import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup.js';
 
@@ -54,9 +54,9 @@ jest.mock('expo-notifications', () => {
 });
 
 // The phone is offline unless a test supplies a response.
-beforeAll(() => {
-  globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
-});
+globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+// Automocking a module evaluates Expo's runtime again, which would otherwise replace that mock.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 beforeEach(() => {
   jest.clearAllMocks();
