@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { SAVE_FAILED_MESSAGE } from '#shared/copy';
 import { playHaptic } from '#shared/haptics';
 import { useAsyncAction, useToday } from '#shared/hooks';
 import { useServices } from '#shared/services';
@@ -10,6 +9,8 @@ import { readImportFile } from '../utils/readImportFile.js';
 
 const START_STEP = { name: 'start' };
 const READ_FAILED_MESSAGE = "Couldn't open that file. Save a copy on this phone, then try again.";
+const IMPORT_FAILED_MESSAGE =
+  "Couldn't save all of it. Free up some storage, then import again to add the rest.";
 
 /**
  * The state of the Import screen. `step.name` is "start", "question", "preview" or "done".
@@ -79,7 +80,7 @@ export function useImportFlow() {
     errorMessage: transition.error?.message,
     chooseFiles: () => transition.run(pickAndRead, READ_FAILED_MESSAGE),
     answerQuestion: (value) => transition.run(() => readWithAnswer(value), READ_FAILED_MESSAGE),
-    importSelection: (selection) => transition.run(() => saveSelection(selection), SAVE_FAILED_MESSAGE),
+    importSelection: (selection) => transition.run(() => saveSelection(selection), IMPORT_FAILED_MESSAGE),
     changeOptions: (changes) => setStep({ ...step, options: { ...step.options, ...changes } }),
     restart: () => setStep(START_STEP),
   };
