@@ -11,6 +11,7 @@ const DETECTION_PITCH_PX = 17;
 const MIN_REGION_WIDTH_PX = 3.2 * PITCH_PX;
 // From one digit to the next, seen from straight ahead. A side-on view narrows it.
 const DIGIT_ADVANCE_PX = 0.48 * PITCH_PX;
+const MAX_DIGIT_ADVANCE_PX = 1.5 * DIGIT_ADVANCE_PX;
 // Beyond this the recogniser merges repeated digits.
 const MAX_NARROWING = 1.25;
 
@@ -37,7 +38,7 @@ function measureNarrowing(lattices) {
   const advances = lattices.map(decodeGreedy).flatMap((characters) =>
     characters.slice(1).flatMap(({ text, x }, index) => {
       const previous = characters[index];
-      return /\d\d/.test(previous.text + text) && x - previous.x < 1.5 * DIGIT_ADVANCE_PX
+      return /\d\d/.test(previous.text + text) && x - previous.x < MAX_DIGIT_ADVANCE_PX
         ? [x - previous.x]
         : [];
     }),

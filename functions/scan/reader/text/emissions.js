@@ -16,14 +16,14 @@ const CONFUSIONS = {
   6: { often: 'bG' },
   8: { often: 'B', rarely: 'S' },
   9: { often: 'gq' },
-  ':': { often: ';.,1i', rarely: ` ${NOTHING}` },
+  ':': { often: ';.,i', rarely: `1 ${NOTHING}` },
   '.': { often: ',:', rarely: ` ${NOTHING}` },
   '/': { often: 'jfJ', rarely: `17l ${NOTHING}` },
   l: { often: '1Ii|' },
   o: { often: '0' },
   s: { often: '5' },
   g: { often: '9q' },
-  r: { rarely: `t1${NOTHING}` },
+  r: { often: 't', rarely: `1${NOTHING}` },
   x: { often: '*%' },
 };
 

@@ -36,11 +36,15 @@ async function loadModel({ InferenceSession, Tensor }, path) {
   };
 }
 
+/** ONNX Runtime reads its telemetry switch as it loads, so it cannot be a static import. */
+export function importRuntime() {
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  return import('onnxruntime-node');
+}
+
 /** Loads the PP-OCRv4 detector and recogniser. */
 export async function loadModels() {
-  // ONNX Runtime reads this switch as it loads, so it cannot be a static import.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
-  const runtime = await import('onnxruntime-node');
+  const runtime = await importRuntime();
   const [runDetector, runRecognizer, dictionary] = await Promise.all([
     loadModel(runtime, modelPaths.detectionPath),
     loadModel(runtime, modelPaths.recognitionPath),

@@ -19,11 +19,14 @@ function abbreviateMonth(name, names) {
   return name.slice(0, isAmbiguous ? 4 : 3);
 }
 
-const MONTH_NUMBERS = new Map(
-  MONITOR_LANGUAGES.map(listMonthNames).flatMap((names) =>
+const MONTH_NUMBERS = new Map([
+  // The German and Dutch abbreviations of March that are not its first letters.
+  ['mrz', 3],
+  ['mrt', 3],
+  ...MONITOR_LANGUAGES.map(listMonthNames).flatMap((names) =>
     names.map((name, index) => [abbreviateMonth(name, names), index + 1]),
   ),
-);
+]);
 
 function parseDate(text) {
   const [month] = text.match(/[a-z]+/);

@@ -6,38 +6,42 @@ import { NUMBER_FORMAT, TIME_FORMAT } from './formats.js';
 const CALORIES_PER_WATT_HOUR = 3.4416;
 const RESTING_CALORIES_PER_HOUR = 300;
 const HEADING_MISMATCH_SCORE = -4;
+const ANY_HEADING = /^/;
+
+const computeWatts = (seconds, metres) => convertSplitToWatts(computeSplitSec(seconds, metres));
 
 // A BikeErg covers two metres for a rower's one: its split is per 1000 m.
 const MACHINES = [
   { machine: 'bike', distanceFactor: 2, headingPattern: /[^5]000|rp[mr]/i },
-  { machine: 'row', distanceFactor: 1, headingPattern: /(?:)/ },
+  { machine: 'row', distanceFactor: 1, headingPattern: ANY_HEADING },
 ];
 
 // `predict` gives the printed value for a time and a rowed distance; `toSplitSec` is its inverse.
+// Power comes from unrounded figures, but a split from the printed ones, so a near miss is suspect there.
 const UNITS = [
   {
     format: NUMBER_FORMAT,
     headingPattern: /wat/i,
     resolution: 1,
-    predict: (seconds, metres) => Math.round(convertSplitToWatts(computeSplitSec(seconds, metres))),
+    inexactScore: 0,
+    predict: (seconds, metres) => Math.round(computeWatts(seconds, metres)),
     toSplitSec: convertWattsToSplit,
   },
   {
     format: NUMBER_FORMAT,
     headingPattern: /[ck]al/i,
     resolution: CALORIES_PER_WATT_HOUR,
+    inexactScore: 0,
     predict: (seconds, metres) =>
-      Math.round(
-        CALORIES_PER_WATT_HOUR * convertSplitToWatts(computeSplitSec(seconds, metres)) +
-          RESTING_CALORIES_PER_HOUR,
-      ),
+      Math.round(CALORIES_PER_WATT_HOUR * computeWatts(seconds, metres) + RESTING_CALORIES_PER_HOUR),
     toSplitSec: (calories) =>
       convertWattsToSplit((calories - RESTING_CALORIES_PER_HOUR) / CALORIES_PER_WATT_HOUR),
   },
   {
     format: TIME_FORMAT,
-    headingPattern: /(?:)/,
+    headingPattern: ANY_HEADING,
     resolution: 0.1,
+    inexactScore: -5,
     predict: computeSplitSec,
     toSplitSec: (splitSec) => splitSec,
     isSplit: true,

@@ -35,13 +35,14 @@ export function findColumns({ image, lines }) {
   const listEnds = (index) =>
     cleanRows.filter(({ words }) => words[index]).map(({ words }) => words[index].right + CELL_MARGIN_PX);
   const [timeEnd, metresEnd, paceEnd] = [0, 1, 2].map((index) => median(listEnds(index)));
+  const timeStarts = cleanRows.map(({ words }) => words[0].left - CELL_MARGIN_PX);
   const span = paceEnd - timeEnd;
   const rateEnd = listEnds(3).length > 0 ? Math.max(...listEnds(3)) : paceEnd + RATE_WIDTH_SHARE * span;
   const heartRateEnd = median(listEnds(4)) ?? rateEnd + HEART_RATE_WIDTH_SHARE * span;
   return {
     firstCleanRowY: cleanRows[0].y,
     columns: {
-      time: { left: timeEnd - TIME_WIDTH_SHARE * span, right: timeEnd },
+      time: { left: Math.min(...timeStarts, timeEnd - TIME_WIDTH_SHARE * span), right: timeEnd },
       metres: { left: timeEnd, right: metresEnd },
       pace: { left: metresEnd, right: paceEnd },
       rate: { left: paceEnd, right: rateEnd },

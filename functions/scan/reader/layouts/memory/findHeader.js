@@ -6,11 +6,12 @@ import { PITCH_PX } from '../../table/straightenBlock.js';
 const DATE_OFFSET_PX = 2.2 * PITCH_PX;
 const TITLE_OFFSET_PX = 1.05 * PITCH_PX;
 const MAX_LINE_ERROR_PX = 0.5 * PITCH_PX;
-const DATE_TEXT_PATTERN = /[a-z].*20\d\d/i;
+// A month and a year, but not a title such as "4x2000m".
+const DATE_TEXT_PATTERN = /^(?!\d+x|v\d).*[a-z].*20\d\d/i;
 // From the start of the metres column, in its widths. "Total Time" or a verification code stands to the right.
 const HEADER_START_WIDTHS = -1.45;
 const DATE_END_WIDTHS = 0.8;
-const TITLE_END_WIDTHS = 1.2;
+const TITLE_END_WIDTHS = 1.35;
 const TOTAL_TIME_START_WIDTHS = 1.4;
 
 /** The line at `y`. Text too faint for the detector may still be read there, so there always is one. */
@@ -24,7 +25,7 @@ export function findHeader(allLines, { metres, heartRate }, summaryY) {
   const toX = (widths) => metres.left + widths * (metres.right - metres.left);
   const lines = allLines.filter(({ y, left }) => y < summaryY && left < metres.left);
   const dateLine =
-    lines.findLast(({ text }) => DATE_TEXT_PATTERN.test(text) && !/^(\d+x|v\d)/.test(text)) ??
+    lines.findLast(({ text }) => DATE_TEXT_PATTERN.test(text)) ??
     findLineAt(lines, summaryY - DATE_OFFSET_PX);
   const createLeftCell = (line, endWidths) =>
     new Cell(line, {

@@ -37,19 +37,21 @@ function listFixedPlans(rows, field, title) {
   ];
 }
 
+const countRestRows = (rows) => rows.filter(({ rest }) => rest).length;
+
 /** 'intervals' or 'splits' as the title or a rest row shows, or null if neither is visible. */
 function findShownStructure({ rows, restTotal }, title) {
-  if (title) return title.intervalCount ? 'intervals' : 'splits';
-  return restTotal || rows.some(({ rest }) => rest) ? 'intervals' : null;
+  if (title && countRestRows(rows) <= 1) return title.intervalCount ? 'intervals' : 'splits';
+  return restTotal || countRestRows(rows) > 0 ? 'intervals' : null;
 }
 
 /** Every `{ plan, score }` that the table could follow. */
 export function listPlans(table, title) {
-  const restRowCount = table.rows.filter(({ rest }) => rest).length;
-  if (title?.isVariable || restRowCount > table.rows.length / 2) {
+  const hasRestRows = countRestRows(table.rows) > table.rows.length / 2;
+  const shownStructure = findShownStructure(table, title);
+  if (title?.isVariable || (shownStructure === 'intervals' && hasRestRows)) {
     return [{ plan: { structure: 'intervals', isVariable: true }, score: 0 }];
   }
-  const shownStructure = findShownStructure(table, title);
   const scorePlan = ({ structure, field }) =>
     (shownStructure && structure !== shownStructure ? STRUCTURE_MISMATCH_SCORE : 0) +
     (!shownStructure && structure === 'intervals' ? UNSHOWN_INTERVALS_SCORE : 0) +

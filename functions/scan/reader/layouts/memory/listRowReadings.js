@@ -2,9 +2,8 @@ import { computeDistanceM, computeDurationSec, computeSplitSec, roundToTenth } f
 import { maxBy } from '../../statistics.js';
 import { NUMBER_FORMAT, TIME_FORMAT } from './formats.js';
 
-// A PM5 derives the split from the printed time and metres, so one that is only close is suspect.
-// Power comes from unrounded figures, so there it is normal.
-const INEXACT_SPLIT_SCORE = -6;
+// On top of what one metre more would change.
+const PACE_TOLERANCE_SHARE = 0.01;
 const ZERO_METRES_SCORE = -8;
 
 const listValues = (cell, format) => cell.listCandidates(format).map(({ value }) => value);
@@ -14,11 +13,12 @@ function readPace(cell, display, workSec, workM) {
   if (workM === 0) return { value: null, score: ZERO_METRES_SCORE };
   const predict = (metres) => display.predict(workSec, metres / display.distanceFactor);
   const predicted = predict(workM);
-  const tolerance = Math.abs(predict(workM + 1) - predicted) + 1.5 * display.resolution;
+  const tolerance =
+    Math.abs(predict(workM + 1) - predicted) + PACE_TOLERANCE_SHARE * predicted + display.resolution;
   const inexact = cell
     .listCandidates(display.format)
     .filter(({ value }) => Math.abs(value - predicted) <= tolerance)
-    .map(({ value, score }) => ({ value, score: score + (display.isSplit ? INEXACT_SPLIT_SCORE : 0) }));
+    .map(({ value, score }) => ({ value, score: score + display.inexactScore }));
   const exact = { value: predicted, score: cell.scoreValue(display.format, predicted) };
   return maxBy([exact, ...inexact], ({ score }) => score);
 }

@@ -1,7 +1,7 @@
 import { CONFIDENCE } from '../../../readings.js';
 import { maxBy, mean, median, sum } from '../../statistics.js';
 import { RATE_FORMAT } from './formats.js';
-import { measureConfidence, NOT_SHOWN } from './readUnchecked.js';
+import { toUncheckedReading } from './readUnchecked.js';
 
 // Rates of one workout lie close together, which settles a doubt between 26 and 76, or 2.
 const SCORE_PER_STROKE = -0.2;
@@ -12,9 +12,7 @@ function readRate(cell, typicalRate) {
     Math.max(MIN_CLOSENESS_SCORE, SCORE_PER_STROKE * Math.abs(rate - typicalRate));
   const legible = cell.listCandidates(RATE_FORMAT).filter(({ value }) => cell.isShowing(RATE_FORMAT, value));
   const best = maxBy(legible, ({ value, score }) => score + scoreCloseness(value ?? 0));
-  return best
-    ? { value: best.value, confidence: measureConfidence(cell, RATE_FORMAT, best.value) }
-    : NOT_SHOWN;
+  return toUncheckedReading(cell, RATE_FORMAT, best?.value ?? null);
 }
 
 /** Depending on its firmware, a monitor truncates either the plain or the time-weighted mean of its rows. */

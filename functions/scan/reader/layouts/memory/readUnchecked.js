@@ -5,11 +5,13 @@ const AGREEMENT_EXPONENT = 3;
 
 export const NOT_SHOWN = { value: null, confidence: 0 };
 
-export const measureConfidence = (cell, format, value) =>
-  Math.min(CONFIDENCE.verified, cell.measureAgreement(format, value) ** AGREEMENT_EXPONENT);
-
-/** `{ value, confidence }` of a cell that nothing else on the screen can confirm. */
-export function readUnchecked(cell, format) {
-  const value = cell?.readValue(format) ?? null;
-  return value === null ? NOT_SHOWN : { value, confidence: measureConfidence(cell, format, value) };
+/** `{ value, confidence }` for a value that nothing else on the screen can confirm. */
+export function toUncheckedReading(cell, format, value) {
+  if (value === null) return NOT_SHOWN;
+  const agreement = cell.measureAgreement(format, value);
+  return { value, confidence: Math.min(CONFIDENCE.verified, agreement ** AGREEMENT_EXPONENT) };
 }
+
+/** The likeliest value of `cell`, which may be absent. */
+export const readUnchecked = (cell, format) =>
+  toUncheckedReading(cell, format, cell?.readValue(format) ?? null);

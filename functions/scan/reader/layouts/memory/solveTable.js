@@ -13,7 +13,7 @@ const MAX_SUMMARY_COUNT = 5;
 const MAX_SCORE_GAP = 14;
 const IRREGULAR_ROW_SCORE = -9;
 const SHORT_LAST_INTERVAL_SCORE = -3;
-const MIN_LEGIBLE_CELL_COUNT = 1;
+// Allows one unreadable cell in a row, but not two.
 const MIN_ROW_SCORE = -26;
 const NO_OFFSET = { workSec: 0, workM: 0 };
 
@@ -71,10 +71,14 @@ function extendHypothesis(hypothesis, row, isLastRow) {
 }
 
 /** Whether the picture supports the newest reading. If not, its line is noise or is lost in glare. */
-function isRowSupported({ display, readings }) {
+function isRowSupported({ display, summary, readings }) {
   const reading = readings.at(-1);
-  const legibleCount = Object.values(checkLegibility(reading, display)).filter(Boolean).length;
-  return legibleCount >= MIN_LEGIBLE_CELL_COUNT && reading.score > MIN_ROW_SCORE;
+  const legibility = checkLegibility(reading, display);
+  const isNeeded = !checkTotals({ summary, readings: readings.slice(0, -1) }).isComplete;
+  const isLegible = isNeeded
+    ? legibility.workSec || legibility.workM
+    : legibility.workSec && legibility.workM;
+  return isLegible && reading.score > MIN_ROW_SCORE;
 }
 
 /**
