@@ -1,4 +1,4 @@
-export { APP_SCREENS, createSplitsTable, NON_RESULT_SCREENS } from './appScreens.js';
+export { APP_SCREENS, createSplitsTable } from './appScreens.js';
 export { createWorkoutArbitrary, WORKOUT_KINDS } from './arbitraries.js';
 export {
   assertFieldsEqual,
@@ -11,6 +11,7 @@ export {
 export { createLiveScene, drawLiveScreen } from './liveScreen.js';
 export { getExpectedPage, getExpectedWorkout, getMemoryPage, listPageStarts } from './memoryPage.js';
 export { createMemoryScene, drawMemoryScreen } from './memoryScreen.js';
+export { NON_RESULT_SCREENS } from './nonResultScreens.js';
 export { createPageResult } from './pageResults.js';
 export { createScreenshotScene, drawScreenshot } from './screenshot.js';
 export { screenshotArbitrary } from './screenshotArbitrary.js';

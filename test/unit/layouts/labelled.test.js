@@ -96,6 +96,19 @@ test('a rest line belongs to the row above it', async () => {
   assert.equal(parsed.restM, 53);
 });
 
+test('a total that includes the rests is reduced to the work', async () => {
+  const table = [
+    ['Lap', 'Time', 'Distance', 'Pace'],
+    ['1', '3:40.0', '1,000', '1:50.0'],
+    ['Rest', '2:00.0', '100', '10:00'],
+    ['2', '3:40.0', '1,000', '1:50.0'],
+    ['Total', '9:20.0', '2,100', '2:13.3'],
+  ];
+  const result = await readBlocks([{ table }]);
+  assertFieldsEqual(result.parsed, SAMPLE_WORKOUT, WORK_FIELDS);
+  assert.deepEqual(listHighlightedFields(result), []);
+});
+
 test('a table that is cut off keeps its rows and is highlighted', async () => {
   const { table } = createSplitsTable(SAMPLE_WORKOUT, HEADINGS, { cumulativeField: 'workM' });
   const result = await readBlocks([createList(FIGURES), { table: table.slice(0, -1) }]);

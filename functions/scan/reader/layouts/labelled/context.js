@@ -46,8 +46,8 @@ export function isHistory(dateTokens) {
 }
 
 export function findMachine(text) {
-  if (/bike ?erg|\/ ?1000 ?m/.test(text)) return 'bike';
-  return /ski ?erg/.test(text) ? 'ski' : 'row';
+  if (/\/ ?1000 ?m/.test(text)) return 'bike';
+  return /(row|ski|bike) ?erg/.exec(text)?.[1] ?? 'row';
 }
 
 /** Reads a title like "4x500m/1:00r" into the readings `intervalCount` and `restTime`. Null without one. */

@@ -15,7 +15,7 @@ import {
 } from './context.js';
 import { listElements } from './elements.js';
 import { findTable, hasUnlabelledRows } from './findTable.js';
-import { estimateWork, findTotalRow, resolveSplits } from './splits.js';
+import { estimateWork, excludeRest, findTotalRow, resolveSplits } from './splits.js';
 import { chooseReading, chooseWork, listCandidates } from './summary.js';
 
 /** Returns the summary's `candidates`, those of the table's total row included, and the other `rows`. */
@@ -60,7 +60,8 @@ export async function readLabelledScreen(scene) {
   const machine = findMachine(text);
   const elements = listElements(tokens);
   const { candidates, rows } = readFigures(elements, machine);
-  const printedWork = chooseWork(candidates, machine);
+  const total = chooseWork(candidates, machine);
+  const printedWork = total && excludeRest(total, rows, machine);
   const work = printedWork ?? (hasSplitWords(text) ? estimateWork(rows, machine) : null);
   if (!work) return null;
 

@@ -95,12 +95,24 @@ export function resolveSplits(printedRows, total, machine) {
   return { rows: rows.map((row) => verifyRow(row, machine, isComplete)), isComplete };
 }
 
+function sumRows(rows, machine, confidence) {
+  const [time, distance] = LENGTH_QUANTITIES.map((quantity) => ({
+    value: roundToTenth(sum(rows.map((row) => completeReadings(row, machine)[quantity].value))),
+  }));
+  return setConfidence(completeReadings({ time, distance }, machine), confidence);
+}
+
 /** Sums a table that shows no total into highlighted readings. Null unless its rows look like splits. */
 export function estimateWork(printedRows, machine) {
   const { rows } = resolveSplits(printedRows, {}, machine);
-  if (rows.length < 2 || !hasEqualLengths(rows)) return null;
-  const [time, distance] = LENGTH_QUANTITIES.map((quantity) => ({
-    value: roundToTenth(sum(rows.map((row) => row[quantity].value))),
-  }));
-  return setConfidence(completeReadings({ time, distance }, machine), CONFIDENCE.doubtful);
+  return rows.length > 1 && hasEqualLengths(rows) ? sumRows(rows, machine, CONFIDENCE.doubtful) : null;
+}
+
+/** A watch counts the rests in its `total`. Returns the work alone, as a monitor reports it. */
+export function excludeRest(total, rows, machine) {
+  const rests = rows
+    .filter(({ restTime }) => restTime)
+    .map(({ restTime, restDistance }) => ({ time: restTime, distance: restDistance ?? { value: 0 } }));
+  const includesRest = rests.length > 0 && isSumOf(total, [...rows, ...rests], machine);
+  return includesRest ? sumRows(rows, machine, CONFIDENCE.verified) : total;
 }
