@@ -1,7 +1,7 @@
 import { LAYOUTS } from './layouts/index.js';
 import { decodeImage } from './picture/decodeImage.js';
 import { createFailedResult, createParsedResult } from './result.js';
-import { createScene } from './scene.js';
+import { listScenes } from './scene.js';
 import { loadModels } from './text/models.js';
 
 async function readScene(scene) {
@@ -18,12 +18,12 @@ export async function createReader() {
   return {
     /** Resolves to `{ status, rawText, parsed, confidence }`, or rejects with `InvalidImageError`. */
     async readImage(bytes) {
-      const scene = await createScene(models, await decodeImage(bytes));
-      for (const orientation of await scene.listOrientations()) {
-        const result = await readScene(orientation);
+      const scenes = await listScenes(models, await decodeImage(bytes));
+      for (const scene of scenes) {
+        const result = await readScene(scene);
         if (result) return result;
       }
-      return createFailedResult(scene.rawText);
+      return createFailedResult(scenes[0].rawText);
     },
   };
 }

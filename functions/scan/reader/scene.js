@@ -13,6 +13,8 @@ const MAX_LEVEL_ANGLE_RAD = 0.035;
 const MIN_UPRIGHT_CONFIDENCE = 0.8;
 const MONITOR_TIME_PATTERN = /\d\d\.\d/;
 
+const isTilted = ({ angleRad }) => Math.abs(angleRad) > MAX_LEVEL_ANGLE_RAD;
+
 /** A picture as layouts see it: turned so that its text is level. Text is read on demand, and once. */
 class Scene {
   #models;
@@ -30,7 +32,7 @@ class Scene {
 
   get #image() {
     const { image, angleRad } = this.#location;
-    const tiltRad = Math.abs(angleRad) > MAX_LEVEL_ANGLE_RAD ? angleRad : 0;
+    const tiltRad = isTilted(this.#location) ? angleRad : 0;
     this.#levelledImage ??= rotateImage(image, tiltRad + this.#turnRad);
     return this.#levelledImage;
   }
@@ -73,13 +75,23 @@ class Scene {
     if (block) yield readPanel(this.#models, straightenBlock(this.#image, block, 0));
   }
 
-  /** This scene and the same one upside down, the likelier first. */
-  async listOrientations() {
-    const turned = new Scene(this.#models, this.#location, this.#turnRad + Math.PI);
+  /** False if the largest block of text reads as badly as text that is upside down. */
+  async isLikelyUpright() {
     const characters = (await this.#readFirstPanel())?.lines.flatMap((line) => line.characters) ?? [];
-    const isIllegible = mean(characters.map(({ confidence }) => confidence)) < MIN_UPRIGHT_CONFIDENCE;
-    return isIllegible ? [turned, this] : [this, turned];
+    return (
+      characters.length === 0 ||
+      mean(characters.map(({ confidence }) => confidence)) >= MIN_UPRIGHT_CONFIDENCE
+    );
   }
 }
 
-export const createScene = async (models, image) => new Scene(models, await locateText(models, image), 0);
+/** A scene for each way up that the picture may be, the likeliest first. */
+export async function listScenes(models, image) {
+  const location = await locateText(models, image);
+  const scenes = [new Scene(models, location, 0), new Scene(models, location, Math.PI)];
+  if (!(await scenes[0].isLikelyUpright())) scenes.reverse();
+
+  // Small print, as on a wide screenshot, can mislead the first detection about the direction.
+  const isTurned = location.image !== image || isTilted(location);
+  return isTurned ? [...scenes, new Scene(models, { image, stripes: [], angleRad: 0 }, 0)] : scenes;
+}

@@ -3,7 +3,7 @@ export const sum = (values) => values.reduce((total, value) => total + value, 0)
 export const mean = (values) => sum(values) / values.length;
 
 /** The upper median, so that the result is always one of `values`. Undefined for an empty array. */
-export const median = (values) => values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
+export const median = (values) => Float64Array.from(values).sort()[Math.floor(values.length / 2)];
 
 export const clamp = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
 

@@ -9,25 +9,29 @@ const MAX_COLUMN_SLOPE = 0.32;
 const MAX_FAN = 0.24;
 const COARSE_STEP = 0.04;
 const REFINEMENT_COUNT = 3;
+// More ink than this adds time but no accuracy.
+const POINTS_PER_BIN = 8;
 
 /** Ink pixels, relative to the centre of the image. */
 function collectInk({ pixels, width, height }) {
-  const ink = { xs: [], ys: [], weights: [] };
+  const indexes = [];
   for (let index = 0; index < pixels.length; index += 1) {
-    const level = WHITE - pixels[index];
-    if (level < MIN_INK_LEVEL) continue;
-    ink.xs.push((index % width) - width / 2);
-    ink.ys.push(Math.floor(index / width) - height / 2);
-    ink.weights.push(level);
+    if (WHITE - pixels[index] >= MIN_INK_LEVEL) indexes.push(index);
   }
-  return ink;
+  const inkIndexes = Float64Array.from(indexes);
+  return {
+    xs: inkIndexes.map((index) => (index % width) - width / 2),
+    ys: inkIndexes.map((index) => Math.floor(index / width) - height / 2),
+    weights: inkIndexes.map((index) => WHITE - pixels[index]),
+  };
 }
 
 /** How sharply the ink falls into lines whose slope is `slope` at the centre and `slope + fan` at `radius`. */
 function measureSharpness({ along, across, weights, radius }, { slope, fan }, binPx) {
   const profile = new Float32Array(Math.ceil((4 * radius) / binPx));
   const convergence = fan / radius;
-  for (let index = 0; index < weights.length; index += 1) {
+  const stride = Math.ceil(weights.length / (POINTS_PER_BIN * profile.length));
+  for (let index = 0; index < weights.length; index += stride) {
     const intercept = (across[index] - slope * along[index]) / (1 + convergence * along[index]);
     const position = (intercept + 2 * radius) / binPx;
     const bin = Math.floor(position);
@@ -37,7 +41,8 @@ function measureSharpness({ along, across, weights, radius }, { slope, fan }, bi
   let sharpness = 0;
   // Bins are compared in pairs: single bins would favour slope 0, where no pixel is shared between two bins.
   for (let bin = 3; bin < profile.length; bin += 1) {
-    sharpness += (profile[bin] + profile[bin - 1] - profile[bin - 2] - profile[bin - 3]) ** 2;
+    const edge = profile[bin] + profile[bin - 1] - profile[bin - 2] - profile[bin - 3];
+    sharpness += edge * edge;
   }
   return sharpness;
 }

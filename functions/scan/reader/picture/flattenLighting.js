@@ -1,6 +1,6 @@
 import { median } from '../statistics.js';
-import { createScaling } from './transforms.js';
-import { getHalvedImage, warpImage } from './warpImage.js';
+import { resizeImage } from './cropImage.js';
+import { getHalvedImage } from './mipmaps.js';
 
 export const WHITE = 255;
 // Lighting varies slowly, so it is estimated on an image that has been halved twice.
@@ -64,9 +64,7 @@ function estimateLighting(image, pitchPx) {
   const contrast = filterImage(filterImage(ink, contrastRadius, findMaximum), contrastRadius, findMean);
   const minContrast = Math.max(MIN_CONTRAST_LEVELS, MIN_CONTRAST_SHARE * median(contrast.pixels));
   contrast.pixels = contrast.pixels.map((level) => Math.max(level, minContrast));
-  return [background, contrast].map(
-    (layer) => warpImage(layer, createScaling(1 / BLOCK_PX), image.width, image.height).pixels,
-  );
+  return [background, contrast].map((layer) => resizeImage(layer, image.width, image.height).pixels);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { clamp } from '../statistics.js';
+import { getHalvedImage, needsHalving } from './mipmaps.js';
 import {
   composeTransforms,
   createRotation,
@@ -7,31 +8,6 @@ import {
   findBounds,
   transformPoint,
 } from './transforms.js';
-
-// Bilinear sampling starts to skip thin strokes beyond this many source pixels an output pixel.
-const MAX_SAMPLE_STEP_PX = 2;
-
-const halvedImages = new WeakMap();
-
-function halveImage({ pixels, width: sourceWidth, height: sourceHeight }) {
-  const width = Math.floor(sourceWidth / 2);
-  const height = Math.floor(sourceHeight / 2);
-  const halved = new Uint8ClampedArray(width * height);
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const upper = 2 * (y * sourceWidth + x);
-      const lower = upper + sourceWidth;
-      halved[y * width + x] = (pixels[upper] + pixels[upper + 1] + pixels[lower] + pixels[lower + 1]) / 4;
-    }
-  }
-  return { pixels: halved, width, height };
-}
-
-/** The next mipmap level of `image`, computed once. */
-export function getHalvedImage(image) {
-  if (!halvedImages.has(image)) halvedImages.set(image, halveImage(image));
-  return halvedImages.get(image);
-}
 
 function measureSampleStep(transform, x, y) {
   const origin = transformPoint(transform, { x, y });
@@ -52,8 +28,7 @@ function sampleBilinear({ pixels, width, height }, x, y) {
 
 /** Resamples `image` through a homography, which sharp cannot do. Edge pixels repeat outwards. */
 export function warpImage(image, transform, width, height) {
-  const isShrinking = measureSampleStep(transform, width / 2, height / 2) > MAX_SAMPLE_STEP_PX;
-  if (isShrinking && Math.min(image.width, image.height) > 1) {
+  if (needsHalving(image, measureSampleStep(transform, width / 2, height / 2))) {
     return warpImage(getHalvedImage(image), composeTransforms(createScaling(0.5), transform), width, height);
   }
   const [a, b, c, d, e, f, g, h, i] = composeTransforms(
@@ -71,16 +46,6 @@ export function warpImage(image, transform, width, height) {
     }
   }
   return { pixels, width, height };
-}
-
-/** Cuts a rectangle out of `image` and scales it to `width` by `height`. */
-export function cropImage(image, { left, top, right, bottom }, width, height) {
-  const scaling = createScaling((right - left) / width, (bottom - top) / height);
-  return warpImage(image, composeTransforms(createTranslation(left, top), scaling), width, height);
-}
-
-export function resizeImage(image, width, height) {
-  return warpImage(image, createScaling(image.width / width, image.height / height), width, height);
 }
 
 /** Turns `image` so that lines at `angleRad` become level. The result grows to hold all of it. */

@@ -1,4 +1,4 @@
-import { resizeImage } from '../picture/warpImage.js';
+import { resizeImage } from '../picture/cropImage.js';
 import { mean } from '../statistics.js';
 
 // The detector halves its input five times.

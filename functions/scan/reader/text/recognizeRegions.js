@@ -1,4 +1,4 @@
-import { cropImage } from '../picture/warpImage.js';
+import { cropImage } from '../picture/cropImage.js';
 import { clamp } from '../statistics.js';
 import { BLANK, SYMBOL_COUNT } from './alphabet.js';
 

@@ -6,27 +6,35 @@ const BEAM_WIDTH = 6;
 const DIGITS = [...'0123456789'];
 
 // In a prefix, index n of `onCharacter` and `onBlank` is the probability that the first n steps spell
-// `text` and end on its last character or on a blank. `score` is the probability of starting so.
+// `text` and end on its last character or on a blank.
 function createEmptyPrefix(getEmissions) {
   const onBlank = [1];
   for (const probability of getEmissions()) onBlank.push(onBlank.at(-1) * probability);
-  return { text: '', onBlank, onCharacter: onBlank.map(() => 0), score: 1 };
+  return { text: '', onBlank, onCharacter: onBlank.map(() => 0) };
+}
+
+/** The probability that a new `character` can start at `step`. A repeat needs a blank before it. */
+const measureOpening = ({ text, onBlank, onCharacter }, character, step) =>
+  onBlank[step] + (text[text.length - 1] === character ? 0 : onCharacter[step]);
+
+/** The probability that the text starts with `prefix` and then `character`, whatever follows. */
+function scoreExtension(getEmissions, prefix, character) {
+  return getEmissions(character).reduce(
+    (total, emission, step) => total + measureOpening(prefix, character, step) * emission,
+    0,
+  );
 }
 
 function extendPrefix(getEmissions, prefix, character) {
   const emissions = getEmissions(character);
   const blanks = getEmissions();
-  const isRepeat = prefix.text.endsWith(character);
   const onCharacter = [0];
   const onBlank = [0];
-  let score = 0;
   for (let step = 0; step < blanks.length; step += 1) {
-    const entering = prefix.onBlank[step] + (isRepeat ? 0 : prefix.onCharacter[step]);
-    score += entering * emissions[step];
-    onCharacter.push((entering + onCharacter[step]) * emissions[step]);
+    onCharacter.push((measureOpening(prefix, character, step) + onCharacter[step]) * emissions[step]);
     onBlank.push((onBlank[step] + onCharacter[step]) * blanks[step]);
   }
-  return { text: prefix.text + character, onCharacter, onBlank, score };
+  return { text: prefix.text + character, onCharacter, onBlank };
 }
 
 const scoreWholeText = ({ onCharacter, onBlank }) =>
@@ -55,10 +63,12 @@ export function compileTemplates(templates) {
 
 function listExtensions(getEmissions, { node, prefix }) {
   return [...node.children].flatMap(([key, child]) =>
-    (key === '#' ? DIGITS : [key]).map((character) => {
-      const extended = extendPrefix(getEmissions, prefix, character);
-      return { node: child, prefix: extended, score: extended.score };
-    }),
+    (key === '#' ? DIGITS : [key]).map((character) => ({
+      node: child,
+      prefix,
+      character,
+      score: scoreExtension(getEmissions, prefix, character),
+    })),
   );
 }
 
@@ -71,7 +81,10 @@ export function searchLattice(getEmissions, templateTrie) {
       texts.push({ text: prefix.text, score: scoreWholeText(prefix) });
     }
     const extensions = beam.flatMap((entry) => listExtensions(getEmissions, entry));
-    beam = keepBest(extensions, BEAM_WIDTH);
+    beam = keepBest(extensions, BEAM_WIDTH).map(({ node, prefix, character }) => ({
+      node,
+      prefix: extendPrefix(getEmissions, prefix, character),
+    }));
   }
   return keepBest(texts, BEAM_WIDTH).map(({ text }) => text);
 }

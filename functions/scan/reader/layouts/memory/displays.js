@@ -8,6 +8,9 @@ const RESTING_CALORIES_PER_HOUR = 300;
 const HEADING_MISMATCH_SCORE = -4;
 const ANY_HEADING = /^/;
 
+export const convertCaloriesToWatts = (caloriesPerHour) =>
+  (caloriesPerHour - RESTING_CALORIES_PER_HOUR) / CALORIES_PER_WATT_HOUR;
+
 const computeWatts = (seconds, metres) => convertSplitToWatts(computeSplitSec(seconds, metres));
 
 // A BikeErg covers two metres for a rower's one: its split is per 1000 m.
@@ -34,8 +37,7 @@ const UNITS = [
     inexactScore: 0,
     predict: (seconds, metres) =>
       Math.round(CALORIES_PER_WATT_HOUR * computeWatts(seconds, metres) + RESTING_CALORIES_PER_HOUR),
-    toSplitSec: (calories) =>
-      convertWattsToSplit((calories - RESTING_CALORIES_PER_HOUR) / CALORIES_PER_WATT_HOUR),
+    toSplitSec: (calories) => convertWattsToSplit(convertCaloriesToWatts(calories)),
   },
   {
     format: TIME_FORMAT,
