@@ -1,3 +1,4 @@
+import { toTenths } from '@bowball/domain';
 import { v5 as createNameBasedId } from 'uuid';
 
 const CONCEPT2_ID_PREFIX = 'concept2-';
@@ -28,7 +29,7 @@ export function createIdAssigner() {
   const countByRowKey = new Map();
   return function assignId(session, statedId) {
     const { localDate, localTime, durationSec, distanceM } = session;
-    const rowKey = [getActivityKey(session), localDate, localTime, durationSec, distanceM].join('|');
+    const rowKey = `${getActivityKey(session)}|${localDate}|${localTime}|${toTenths(durationSec)}|${distanceM}`;
     if (statedId && !rowKeyByStatedId.has(statedId)) rowKeyByStatedId.set(statedId, rowKey);
     if (rowKeyByStatedId.get(statedId) === rowKey) return statedId;
 

@@ -1,4 +1,6 @@
 const MAX_QUOTED_LENGTH = 30;
+// Most cells match this, and testing it is much faster than normalizing.
+const CANONICAL_FIGURE_PATTERN = /^[\d.:]*$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|null)$/;
 
 /**
@@ -6,7 +8,7 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|null)$/;
  * Concept2 files from 2019 wrap times in literal quote marks, and a leading apostrophe marks text.
  */
 export function normalizeCell(cell) {
-  if (cell === '') return cell;
+  if (CANONICAL_FIGURE_PATTERN.test(cell)) return cell;
   const text = cell
     .normalize('NFKC')
     .trim()
