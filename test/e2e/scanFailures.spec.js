@@ -106,3 +106,16 @@ test('a cancel that comes too late says that the scan counts, and offers its res
   await expectSampleReview(page);
   await expect(getButton(page, 'Enlarge photo')).toBeVisible();
 });
+
+test('a result under review is offered again after a restart, without using another scan', async ({
+  page,
+}) => {
+  await openAppWithOneScanLeft(page);
+  await scanPhoto(page);
+  await expectSampleReview(page);
+
+  await page.reload();
+  await openScan(page);
+  await getButton(page, 'Review result').click();
+  await expectSampleReview(page);
+});

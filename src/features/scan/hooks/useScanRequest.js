@@ -25,7 +25,7 @@ export function useScanRequest({ previousScan, onScanned }) {
   useEffect(
     () => () => {
       abortControllerRef.current?.abort();
-      dispatch(cancelPendingScan());
+      if (ownedImageRefs.size > 0) dispatch(cancelPendingScan());
       ownedImageRefs.forEach((imageRef) => mediaStore.delete(imageRef));
     },
     [dispatch, mediaStore, ownedImageRefs],
@@ -62,9 +62,11 @@ export function useScanRequest({ previousScan, onScanned }) {
   }
 
   async function completeScan(scan) {
-    await dispatch(clearPendingScan(scan.scanId));
+    const isParsed = scan.result.status === 'parsed';
+    // A parsed scan stays pending until its review ends, so it survives the app being terminated.
+    if (!isParsed) await dispatch(clearPendingScan(scan.scanId));
     scan.imageRefs.forEach((imageRef) => ownedImageRefs.delete(imageRef));
-    playHaptic(scan.result.status === 'parsed' ? 'success' : 'error');
+    playHaptic(isParsed ? 'success' : 'error');
     onScanned(scan);
   }
 

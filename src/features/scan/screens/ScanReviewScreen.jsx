@@ -1,21 +1,27 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useDispatch } from 'react-redux';
 import { Banner } from '#shared/components';
 import { useToday } from '#shared/hooks';
 import { useServices } from '#shared/services';
 import { MissingRowsBanner } from '../components/review/MissingRowsBanner.jsx';
 import { ReviewForm } from '../components/review/ReviewForm.jsx';
 import { ReviewStatus } from '../components/review/ReviewStatus.jsx';
+import { clearPendingScan } from '../scanThunks.js';
 import { createScanDraft, describeDateProblem } from '../utils/scanDraft.js';
 
 /** Route params: `scan` (`{ scanId, imageRefs, result }`), and the `draft` that the scan was started with. */
 export function ScanReviewScreen({ navigation, route }) {
   const { scan, draft } = route.params;
   const { scanId, imageRefs, result } = scan;
+  const dispatch = useDispatch();
   const { mediaStore } = useServices();
   const today = useToday();
 
-  const deletePhotos = useEffectEvent(() => imageRefs.forEach((imageRef) => mediaStore.delete(imageRef)));
-  useEffect(() => () => deletePhotos(), []);
+  const releaseScan = useEffectEvent(() => {
+    imageRefs.forEach((imageRef) => mediaStore.delete(imageRef));
+    dispatch(clearPendingScan(scanId));
+  });
+  useEffect(() => () => releaseScan(), []);
 
   if (result.status !== 'parsed') {
     return (

@@ -28,7 +28,7 @@ export function ScanScreen({ navigation, route }) {
 
   // An unanswered request must not be cancelled while the rower can still retry it.
   const isUnanswered = Boolean(SCAN_PROBLEMS[scanRequest.problem]?.isUnanswered);
-  const finishedScan = useFinishedScan(isOnline && !scanRequest.isReading && !isUnanswered);
+  const finishedScan = useFinishedScan(isOnline && !previousScan && !scanRequest.isReading && !isUnanswered);
 
   const scanRoutePhoto = useEffectEvent(scanRequest.scanPhoto);
   useEffect(() => {
