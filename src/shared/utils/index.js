@@ -1,5 +1,5 @@
 export { formatDate, formatDay, formatWeek, formatWeekRange } from './dateFormat.js';
-export { formatCount, joinDetails, toOptions } from './textFormat.js';
+export { formatCount, formatDistanceValue, joinDetails, toOptions } from './textFormat.js';
 export {
   createDistanceTextSchema,
   createDurationTextSchema,

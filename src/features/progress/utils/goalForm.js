@@ -6,12 +6,16 @@ import {
   formatNumber,
   formatShortDuration,
   getResultField,
-  METRES_PER_KILOMETRE,
   parsePieceKey,
   RANGES,
 } from '@bowball/domain';
 import { z } from 'zod';
-import { createDistanceTextSchema, createDurationTextSchema, createIntegerTextSchema } from '#shared/utils';
+import {
+  createDistanceTextSchema,
+  createDurationTextSchema,
+  createIntegerTextSchema,
+  formatDistanceValue,
+} from '#shared/utils';
 import { describeGoal, hasCustomTitle } from './goalFormat.js';
 
 const WEEKLY_RANGES = { metres: { min: 1000, max: 1_000_000 }, minutes: { min: 10, max: 5000 } };
@@ -47,8 +51,7 @@ export function toGoalFormValues(goal, distanceUnit) {
 
 function formatTarget({ kind, volumeUnit, targetValue }, distanceUnit) {
   if (kind === 'distancePb') return formatDuration(targetValue);
-  const isKilometres = volumeUnit !== 'minutes' && distanceUnit === 'km';
-  return String(isKilometres ? targetValue / METRES_PER_KILOMETRE : targetValue);
+  return volumeUnit === 'minutes' ? String(targetValue) : formatDistanceValue(targetValue, distanceUnit);
 }
 
 /**

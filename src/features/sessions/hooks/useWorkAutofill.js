@@ -7,7 +7,7 @@ import {
 } from '@bowball/domain';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { formatDistanceInput } from '../utils/formValues.js';
+import { formatDistanceValue } from '#shared/utils';
 import { chooseComputedField, computeField, WORK_FIELDS } from '../utils/workAutofill.js';
 
 function toWorkTexts([durationSec = '', distanceM = '', splitSec = '']) {
@@ -46,7 +46,7 @@ export function useWorkAutofill(names, { durationUnit, distanceUnit = 'm' } = {}
     if (!field) return;
 
     const value = computeField(parseWork(texts), field);
-    const formatValue = field === 'distanceM' ? formatDistanceInput : formatDuration;
+    const formatValue = field === 'distanceM' ? formatDistanceValue : formatDuration;
     setValue(names[field], value ? formatValue(value, distanceUnit) : '', { shouldDirty: true });
     clearErrors(names[field]);
   }

@@ -1,22 +1,17 @@
 import {
   formatDuration,
   formatShortDuration,
-  METRES_PER_KILOMETRE,
   parseDistance,
   parseDuration,
   parsePieceKey,
   toLocalDate,
   toLocalTime,
 } from '@bowball/domain';
+import { formatDistanceValue } from '#shared/utils';
 import { inferPieceKey } from './workout.js';
 
 function toText(value, format = String) {
   return value ? format(value) : '';
-}
-
-/** A distance as the number that its form field holds. */
-export function formatDistanceInput(distanceM, distanceUnit) {
-  return String(distanceUnit === 'km' ? distanceM / METRES_PER_KILOMETRE : distanceM);
 }
 
 /** Fills in what `draft` leaves open. A session today starts at `now`; on another day, its time is unknown. */
@@ -44,7 +39,7 @@ export function toFormValues(session, distanceUnit) {
     localDate: session.localDate,
     localTime: session.localTime,
     durationSec: toText(session.durationSec, formatDuration),
-    distanceM: toText(session.distanceM, (distanceM) => formatDistanceInput(distanceM, distanceUnit)),
+    distanceM: toText(session.distanceM, (distanceM) => formatDistanceValue(distanceM, distanceUnit)),
     avgSplitSec: toText(session.avgSplitSec, formatDuration),
     avgRateSpm: toText(session.avgRateSpm),
     rpe: session.rpe ?? null,

@@ -1,8 +1,8 @@
 import { formatDistance, formatDuration, parseDistance, parseDuration } from '@bowball/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { AppText, Banner } from '#shared/components';
+import { formatDistanceValue } from '#shared/utils';
 import { useRowTotals } from '../../hooks/useRowTotals.js';
-import { formatDistanceInput } from '../../utils/formValues.js';
 
 // A monitor rounds each row, so their sum can miss its summary by this much for each row.
 const ROW_TOLERANCE = { durationSec: 0.2, distanceM: 1 };
@@ -31,7 +31,7 @@ export function IntervalTotals({ distanceUnit }) {
   function applyRowTotals() {
     const options = { shouldDirty: true, shouldValidate: true };
     if (durationSec) setValue('durationSec', formatDuration(durationSec), options);
-    if (distanceM) setValue('distanceM', formatDistanceInput(distanceM, distanceUnit), options);
+    if (distanceM) setValue('distanceM', formatDistanceValue(distanceM, distanceUnit), options);
     setValue('avgSplitSec', splitSec ? formatDuration(splitSec) : '', options);
   }
 

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, DurationField, NumberField } from '#shared/components';
 import { layout, spacing } from '#shared/theme';
+import { formatDistanceValue } from '#shared/utils';
 import { useRowTotals } from '../../hooks/useRowTotals.js';
 import { useWorkAutofill } from '../../hooks/useWorkAutofill.js';
-import { formatDistanceInput } from '../../utils/formValues.js';
 import { describeMismatch, MISMATCH_TITLE } from '../../utils/mismatch.js';
 
 const WORK_FIELD_NAMES = { durationSec: 'durationSec', distanceM: 'distanceM', splitSec: 'avgSplitSec' };
@@ -31,7 +31,7 @@ export function SummaryFields({ getFieldProps, distanceUnit }) {
         <NumberField
           {...getFieldProps('distanceM')}
           {...(rowTotals.distanceM && {
-            placeholder: formatDistanceInput(rowTotals.distanceM, distanceUnit),
+            placeholder: formatDistanceValue(rowTotals.distanceM, distanceUnit),
           })}
           label={`Distance (${distanceUnit})`}
           onEdit={() => handleEdit('distanceM')}

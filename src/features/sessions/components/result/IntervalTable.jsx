@@ -2,8 +2,7 @@ import { formatDuration, formatShortDuration, getIntervalWork, isRowingType } fr
 import { StyleSheet, View } from 'react-native';
 import { AppText, ListCard } from '#shared/components';
 import { colors, spacing } from '#shared/theme';
-import { joinDetails } from '#shared/utils';
-import { formatDistanceInput } from '../../utils/formValues.js';
+import { formatDistanceValue, joinDetails } from '#shared/utils';
 
 const EMPTY_CELL = '–';
 // The columns cannot wrap, so they follow the system text size only as far as a phone's width allows.
@@ -16,7 +15,7 @@ function listColumns(type, distanceUnit) {
       field: 'distanceM',
       heading: distanceUnit,
       flex: 6.5,
-      format: (metres) => formatDistanceInput(metres, distanceUnit),
+      format: (metres) => formatDistanceValue(metres, distanceUnit),
     },
   ];
   const rowingColumns = [
