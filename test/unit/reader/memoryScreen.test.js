@@ -110,6 +110,17 @@ test('rows without their summary give no result', async () => {
   assert.equal(await readScreen(INTERVAL_SCREEN.split('\n').slice(5).join('\n')), null);
 });
 
+test('a first split is not taken for a cut-off summary', async () => {
+  const rows = ['   5:00.0    1256 1:59.4 19', '  10:00.0    1280 1:57.1 19', '  10:11.0      50 1:50.0 22'];
+  assert.equal(await readScreen(rows.join('\n')), null);
+});
+
+test('a last split of 0 metres is kept, without a pace', async () => {
+  const rows = ['   5:00.4    1256 1:59.5 19', '   5:00.0    1256 1:59.4 19', '   5:00.4       0'];
+  const result = await readScreen(rows.join('\n'));
+  assert.deepEqual(listColumn(result, 'splitSec'), [119.4, null]);
+});
+
 test('a table under the headings of an app is left to another layout', async () => {
   assert.equal(await readScreen(DISTANCE_SCREEN.replace('/500m', ' Pace')), null);
 });

@@ -6,6 +6,7 @@ import { isWordAlong } from '../text/findTextDirection.js';
 const MAX_LINE_DISTANCE_THICKNESSES = 5.5;
 const MAX_WORD_GAP_THICKNESSES = 7;
 const MIN_STRIPE_COUNT = 3;
+const MAX_PITCH_SPREAD = 1.7;
 // Three digits seen side-on.
 const MIN_ELONGATION = 1.5;
 
@@ -40,7 +41,11 @@ function measurePitch(stripes) {
     );
     return Math.min(...below.map((lower) => lower.y - upper.y));
   });
-  return median(distances.filter(Number.isFinite));
+  // Rest rows leave the right-hand columns empty on every other line, which doubles their distances.
+  const finite = distances.filter(Number.isFinite);
+  const middle = median(finite);
+  const lowerQuartile = median(finite.filter((distance) => distance <= middle));
+  return median(finite.filter((distance) => distance < MAX_PITCH_SPREAD * lowerQuartile));
 }
 
 function describeBlock(stripes) {

@@ -30,7 +30,7 @@ export function splitWords(image, line, minGapPx) {
   }
   for (const { text, x } of line.characters) {
     const nearest = maxBy(words, ({ left, right }) => Math.min(x - left, right - x));
-    if (nearest) nearest.text += text.trim();
+    if (nearest) nearest.text += text.replace(/[^\w:.,]/, '');
   }
   return words.filter(({ text }) => /\w/.test(text));
 }

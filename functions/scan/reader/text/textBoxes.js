@@ -8,8 +8,8 @@ const DETECTION_AREA_PX = 960 * 720;
 const MAX_DETECTION_SCALE = 1.5;
 // The detector was trained on boxes shrunk by a margin in proportion to area / perimeter.
 const UNCLIP_RATIO = 1.6;
-// Bounds the time spent on a page of prose. No result screen has as many boxes.
-const MAX_BOX_COUNT = 200;
+// Bounds the time spent on a page of prose. It is about 2,000 characters, more than any result screen has.
+const MAX_TOTAL_WIDTH_HEIGHTS = 800;
 
 function expandStripe(stripe) {
   const { x, y, width, height } = stripe;
@@ -21,6 +21,18 @@ function expandStripe(stripe) {
     right: x + width / 2 + margin,
     bottom: y + height / 2 + margin,
   };
+}
+
+/** Figures and labels are short, so it is the longest regions that are left out. */
+function keepShortest(regions) {
+  const measureAspect = ({ left, top, right, bottom }) => (right - left) / (bottom - top);
+  let totalWidth = 0;
+  return regions
+    .toSorted((a, b) => measureAspect(a) - measureAspect(b))
+    .filter((region) => {
+      totalWidth += measureAspect(region);
+      return totalWidth <= MAX_TOTAL_WIDTH_HEIGHTS;
+    });
 }
 
 /** Reads each rectangle into a text box: the rectangle with `text`, `confidence` and `characters`. */
@@ -38,6 +50,6 @@ export async function readRegions(models, image, regions) {
 export async function readTextBoxes(models, image) {
   const scale = Math.min(MAX_DETECTION_SCALE, Math.sqrt(DETECTION_AREA_PX / (image.width * image.height)));
   const stripes = await detectStripes(models, image, scale);
-  const boxes = await readRegions(models, image, stripes.slice(0, MAX_BOX_COUNT).map(expandStripe));
+  const boxes = await readRegions(models, image, keepShortest(stripes.map(expandStripe)));
   return boxes.filter(({ text }) => text !== '').sort((a, b) => a.top - b.top);
 }

@@ -14,7 +14,7 @@ function compareTotal({ summary, readings }, field) {
   return isRounding ? 0 : Math.sign(difference);
 }
 
-/** Compares the sum of a hypothesis's rows with its summary: `{ score, isComplete, isExceeded }`. */
+/** Compares the rows' sum with the summary: `{ score, isComplete, isPartial, isExceeded }`. */
 export function checkTotals(hypothesis, isPageFull) {
   const comparisons = Object.keys(RESOLUTIONS).map((field) => compareTotal(hypothesis, field));
   const isComplete = comparisons.every((comparison) => comparison === 0);
@@ -25,5 +25,5 @@ export function checkTotals(hypothesis, isPageFull) {
   if (isComplete) score = 0;
   if (isExceeded) score = EXCESS_SCORE;
   if (isPartial) score = isPageFull ? 0 : MISSING_ROWS_SCORE;
-  return { score, isComplete, isExceeded };
+  return { score, isComplete, isPartial, isExceeded };
 }

@@ -1,3 +1,4 @@
+import { mapValues } from '../../../readings.js';
 import { median } from '../../statistics.js';
 import { splitWords } from '../../table/splitWords.js';
 import { PITCH_PX } from '../../table/straightenBlock.js';
@@ -6,7 +7,9 @@ import { joinText } from '../../text/decodeGreedy.js';
 // From the gap between two columns down to the gap between a rate and a heart rate seen side-on.
 const WORD_GAPS_PX = [0.5, 0.4, 0.32, 0.25, 0.18].map((pitches) => pitches * PITCH_PX);
 // Time, metres, split or power, and then rate and heart rate if they are shown.
-const WORK_ROW_PATTERN = /^[\d:.,]*\d\d[.,:]?\d \d{1,6} (\d{1,2}[:.1]?\d\d[.,]?\d|\d{1,4})( \d{1,3}){0,2}$/;
+const WORK_ROW_PATTERN =
+  /^[\d:.,]*\d\d[.,:]?\d \d{1,6} (\d{1,2}[:.1]?\d\d[.,]?\d|\d{1,4})( \d{1,3}( \d{2,3}\w?)?)?$/;
+const COLUMN_INDEXES = { time: 0, metres: 1, pace: 2, rate: 3, heartRate: 4 };
 const CELL_MARGIN_PX = 0.18 * PITCH_PX;
 
 // Widths on the screen, as shares of the span from the end of the time to the end of the split.
@@ -14,12 +17,19 @@ const TIME_WIDTH_SHARE = 0.6;
 const RATE_WIDTH_SHARE = 0.25;
 const HEART_RATE_WIDTH_SHARE = 0.27;
 
+/** Drops what the frame and the scroll icons at both ends of a line were read as. */
+function trimNoise(words) {
+  const start = words.findIndex(({ text }) => text.length > 1);
+  return words.slice(start, words.findLastIndex(({ text }) => /\d\d/.test(text)) + 1);
+}
+
+/** The cells of a line that reads as a work row, or undefined. */
 function splitWorkRow(image, line) {
-  for (const minGapPx of WORD_GAPS_PX) {
-    const words = splitWords(image, line, minGapPx);
-    if (WORK_ROW_PATTERN.test(joinText(words, ' '))) return words;
-  }
-  return null;
+  const splits = WORD_GAPS_PX.map((minGapPx) => trimNoise(splitWords(image, line, minGapPx))).filter(
+    (words) => WORK_ROW_PATTERN.test(joinText(words, ' ')),
+  );
+  // At a wide gap, 98 watts at rate 19 would pass for a row of 9819 watts.
+  return splits.find((words) => words[COLUMN_INDEXES.rate]) ?? splits[0];
 }
 
 /**
@@ -32,13 +42,14 @@ export function findColumns({ image, lines }) {
     .filter(({ words }) => words);
   if (cleanRows.length === 0) return null;
 
-  const listEnds = (index) =>
-    cleanRows.filter(({ words }) => words[index]).map(({ words }) => words[index].right + CELL_MARGIN_PX);
-  const [timeEnd, metresEnd, paceEnd] = [0, 1, 2].map((index) => median(listEnds(index)));
+  const ends = mapValues(COLUMN_INDEXES, (index) =>
+    cleanRows.filter(({ words }) => words[index]).map(({ words }) => words[index].right + CELL_MARGIN_PX),
+  );
+  const [timeEnd, metresEnd, paceEnd] = [ends.time, ends.metres, ends.pace].map(median);
   const timeStarts = cleanRows.map(({ words }) => words[0].left - CELL_MARGIN_PX);
   const span = paceEnd - timeEnd;
-  const rateEnd = listEnds(3).length > 0 ? Math.max(...listEnds(3)) : paceEnd + RATE_WIDTH_SHARE * span;
-  const heartRateEnd = median(listEnds(4)) ?? rateEnd + HEART_RATE_WIDTH_SHARE * span;
+  const rateEnd = ends.rate.length > 0 ? Math.max(...ends.rate) : paceEnd + RATE_WIDTH_SHARE * span;
+  const heartRateEnd = median(ends.heartRate) ?? rateEnd + HEART_RATE_WIDTH_SHARE * span;
   return {
     firstCleanRowY: cleanRows[0].y,
     columns: {

@@ -33,9 +33,10 @@ function createRow(line, columns) {
 }
 
 function findSummary(rows, heading, columns) {
-  if (!heading) return rows.find(({ kind }) => kind === 'work');
+  const isWork = ({ kind }) => kind === 'work';
+  if (!heading) return rows.find(isWork);
   const below = rows.filter(({ y }) => y > heading.y && y - heading.y < MAX_ADJACENT_DISTANCE_PX);
-  return below.at(-1) ?? createRow({ y: heading.y + HEADING_OFFSET_PX }, columns);
+  return below.find(isWork) ?? below.at(-1) ?? createRow({ y: heading.y + HEADING_OFFSET_PX }, columns);
 }
 
 /** The work rows, each with its `rest` row if one follows, and whether rows may be hidden above it. */

@@ -27,12 +27,17 @@ function countVerifiedRows({ display, summary, readings }) {
   return [summary, ...readings].filter(isVerified).length;
 }
 
+/** Whether the top row is the summary. If the photo cuts that off, a split must not pass for the total. */
+function hasSummary(table, { totals, readings }) {
+  if (table.headingText) return !totals.isExceeded;
+  return totals.isComplete || (totals.isPartial && readings.length === table.rows.length);
+}
+
 async function readTable(panel) {
   const table = findTable(panel);
   const hypotheses = table ? await solveWithRereads(panel, table) : [];
   const [best] = hypotheses;
-  // Rows that exceed the first one show that it is no summary.
-  if (!best || best.totals.isExceeded) return null;
+  if (!best || !hasSummary(table, best)) return null;
   const verifiedCount = countVerifiedRows(best);
   if (verifiedCount + (table.headingText ? 1 : 0) < MIN_EVIDENCE_COUNT) return null;
   const isWholePage =

@@ -73,12 +73,11 @@ function extendHypothesis(hypothesis, row, isLastRow) {
 /** Whether the picture supports the newest reading. If not, its line is noise or is lost in glare. */
 function isRowSupported({ display, summary, readings }) {
   const reading = readings.at(-1);
-  const legibility = checkLegibility(reading, display);
-  const isNeeded = !checkTotals({ summary, readings: readings.slice(0, -1) }).isComplete;
-  const isLegible = isNeeded
-    ? legibility.workSec || legibility.workM
-    : legibility.workSec && legibility.workM;
-  return isLegible && reading.score > MIN_ROW_SCORE;
+  const { workSec, workM, splitSec } = checkLegibility(reading, display);
+  const isSurplus = checkTotals({ summary, readings: readings.slice(0, -1) }).isComplete;
+  // Once the totals are met, only a last split of a few tenths can follow. With 0 metres it has no pace.
+  if (isSurplus) return workSec && workM && (splitSec || reading.workM === 0);
+  return (workSec || workM) && reading.score > MIN_ROW_SCORE;
 }
 
 /**
