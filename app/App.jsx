@@ -3,7 +3,7 @@ import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600Sem
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -21,7 +21,7 @@ export function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts({ IBMPlexMono_500Medium, IBMPlexMono_600SemiBold });
 
   return (
-    <GestureHandlerRootView style={surfaces.page}>
+    <View style={surfaces.page}>
       <StatusBar style="light" />
       <ServicesContext value={services}>
         <StoreProvider store={store}>
@@ -35,7 +35,7 @@ export function App({ services }) {
           </SafeAreaProvider>
         </StoreProvider>
       </ServicesContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

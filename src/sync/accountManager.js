@@ -37,7 +37,6 @@ export function createAccountManager(services, listeners) {
       });
       opened.client = client;
       listeners.onOpen({ user, ...snapshot });
-      client.requestSync();
     } catch {
       listeners.onOpenFailure(user);
     }
@@ -64,9 +63,10 @@ export function createAccountManager(services, listeners) {
 
   function handleUserChange(user) {
     return enqueueTransition(async () => {
-      if (current?.user.uid === user?.uid) return;
-      if (current) await closeAccount('signInExpired');
-      if (user) await openAccount(user);
+      if (current && current.user.uid !== user?.uid) await closeAccount('signInExpired');
+      if (user && !current) await openAccount(user);
+      // A call needs Firebase's token, so the first sync starts here and not when the log opens.
+      requestSync();
     });
   }
 

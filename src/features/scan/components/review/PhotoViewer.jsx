@@ -21,7 +21,7 @@ export function PhotoViewer({ uris, initialIndex, onClose }) {
       aria-label="Photo"
       onRequestClose={onClose}
     >
-      {/* On Android, a modal is outside the app's own gesture root. */}
+      {/* A modal needs its own gesture root, and no other view has gestures. */}
       <GestureHandlerRootView style={[surfaces.page, styles.viewer]}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={layout.fill}>
