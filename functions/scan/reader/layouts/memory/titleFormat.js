@@ -8,13 +8,14 @@ const WORK_TEMPLATES = [
   ...listNumberTemplates(6).map((number) => `${number}m`),
   ...listNumberTemplates(4).map((number) => `${number}cal`),
 ];
-const INTERVAL_TEMPLATES = WORK_TEMPLATES.flatMap((work) => [
-  // Intervals with an undefined rest name only their work.
-  work,
-  ...CLOCK_TEMPLATES.map((rest) => `${work}/${rest}r`),
-]).flatMap((interval) =>
-  COUNT_TEMPLATES.flatMap((count) => [`${count}x${interval}`, `v${interval}...${count}`]),
+const WORK_REST_TEMPLATES = WORK_TEMPLATES.flatMap((work) =>
+  CLOCK_TEMPLATES.map((rest) => `${work}/${rest}r`),
 );
+const INTERVAL_TEMPLATES = COUNT_TEMPLATES.flatMap((count) => [
+  // Intervals with an undefined rest have none to name.
+  ...[...WORK_REST_TEMPLATES, ...WORK_TEMPLATES].map((interval) => `${count}x${interval}`),
+  ...WORK_REST_TEMPLATES.map((interval) => `v${interval}...${count}`),
+]);
 
 const TITLE_PATTERN =
   /^(?:(?<fixedCount>\d+)x|v)?(?:(?<metres>\d+)m|\d+cal|(?<time>[\d:]+))(?:\/(?<rest>[\d:]+)r)?(?:\.{3}(?<variableCount>\d+))?$/;
