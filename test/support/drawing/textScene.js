@@ -16,6 +16,7 @@ function isInRegion(box, { left, top, right, bottom }) {
 export function createTextScene({ elements }) {
   const boxes = elements.flatMap(({ textBox }) => (textBox ? toTextBox(textBox) : []));
   return {
+    rawText: boxes.map(({ text }) => text).join('\n'),
     readTextBoxes: async () => boxes.toSorted((first, second) => first.top - second.top),
     readRegions: async (regions) =>
       regions.map((region) => boxes.find((box) => isInRegion(box, region)) ?? { text: '' }),

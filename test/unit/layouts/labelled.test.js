@@ -40,7 +40,7 @@ for (const [name, createBlocks] of Object.entries(APP_SCREENS)) {
   });
 }
 
-for (const text of ['00:07:20', '7m 20s', '7:20,0', `7'20"`, '7:2O.0']) {
+for (const text of ['00:07:20', '7m 20s', '7:20,0', `7'20"`, '7:2O.0', '7:200']) {
   test(`"${text}" is read as a time`, async () => {
     const { parsed } = await readBlocks([createList({ ...FIGURES, Time: text })]);
     assert.equal(parsed.durationSec, 440);

@@ -20,15 +20,16 @@ function parseDecimal({ text }) {
   return Number(text.replace(',', '.'));
 }
 
-function getTimeResolution({ text }) {
-  if (/[.,]\d+$|:\d$/.test(text)) return 0.1;
+function getTimeResolution(text) {
+  if (/[.,]\d+$/.test(text)) return 0.1;
   return /m(in)?$/.test(text) ? SECONDS_PER_MINUTE : 1;
 }
 
 export function parseTimeFigure(figure, range = RANGES.durationSec) {
   if (figure.kind !== 'time') return null;
-  const { value } = parseDuration(figure.text.replace(/:(?=\d$)/, '.'));
-  return createReading(figure, value, range, getTimeResolution(figure));
+  // The recogniser can drop the point before the tenths, or read it as a colon.
+  const text = figure.text.replace(/(?<=:\d\d):?(?=\d$)/, '.');
+  return createReading(figure, parseDuration(text).value, range, getTimeResolution(text));
 }
 
 export function parsePaceFigure(figure) {

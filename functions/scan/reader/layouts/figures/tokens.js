@@ -23,7 +23,7 @@ const TOKEN_PATTERNS = {
   time: [
     /\d+ ?h ?\d+ ?m(?:in)?(?: ?\d+ ?s)?|\d+ ?m(?:in)? ?\d\d? ?s\b|\d+' ?\d\d(?:"|'')/,
     // A monitor prints no zero before the colon, but the colon in "Rate:30" belongs to the label.
-    /(?:\d+|(?<![a-z]{2}))(?::\d\d){1,2}(?:[.,]\d\d?|:\d)?/,
+    /(?:\d+|(?<![a-z]{2}))(?::\d\d){1,2}(?:[.,]\d\d?|:?\d(?!\d))?/,
     /\d+\.\d\d\.\d/,
   ],
   number: [/^\d\d? \d{3}(?= ?m?$)/, /\d+(?:[.,']\d+|, \d{3})*/],
