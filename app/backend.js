@@ -1,5 +1,6 @@
 import { OAuthProvider, onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
+import { getDeviceTimeZone } from '#shared/utils';
 
 const PROVIDER_IDS = { apple: 'apple.com', google: 'google.com' };
 
@@ -17,7 +18,7 @@ export function createBackend({ auth, functions }) {
     signOut: () => signOut(auth),
     subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && toUser(user))),
     async callFunction(name, data, { timeoutMs } = {}) {
-      const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+      const timeZone = getDeviceTimeZone();
       const result = await httpsCallable(functions, name, { timeout: timeoutMs })({ timeZone, ...data });
       return result.data;
     },

@@ -9,6 +9,7 @@ import { useEntitlementRefresh } from '#features/subscription';
 import { Icon } from '#shared/components';
 import { playHaptic } from '#shared/haptics';
 import { colors, fontFamilies, spacing, textStyles } from '#shared/theme';
+import { useTimeZoneReload } from './useTimeZoneReload.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -21,6 +22,7 @@ const TABS = [
 ];
 
 export function TabNavigator() {
+  useTimeZoneReload();
   // Both open a screen above the tabs, so they run once the tabs are mounted.
   useLogTonightTap();
   usePendingPhoto();
@@ -35,6 +37,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: inactiveColor,
+        // The bar has a fixed height, so larger labels would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...labelStyle, fontFamily: fontFamilies.sans },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },

@@ -5,3 +5,4 @@ export {
   createDurationTextSchema,
   createIntegerTextSchema,
 } from './textSchemas.js';
+export { getDeviceTimeZone } from './timeZone.js';

@@ -17,6 +17,7 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
+  reloadAppAsync: jest.fn(),
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -27,7 +27,7 @@ export function useReminderScheduler() {
     }
 
     updateSchedule();
-    // This also fires on every return to the foreground, which covers a change of time zone.
+    // This also fires on every return to the foreground.
     return notifier.subscribeToPermission(updateSchedule);
   }, [scheduler, notifier, isLoading, reminders, sessions, today]);
 }
