@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState } from '#shared/components';
@@ -8,6 +9,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    SplashScreen.hide();
   }
 
   render() {

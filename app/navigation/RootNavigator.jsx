@@ -6,8 +6,6 @@ import { selectAppStatus } from '#shared/state';
 import { colors } from '#shared/theme';
 import { SCREENS_BY_APP_STATUS } from './screens.js';
 
-SplashScreen.preventAutoHideAsync();
-
 const Stack = createNativeStackNavigator();
 
 const NAVIGATION_THEME = {
