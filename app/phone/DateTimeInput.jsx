@@ -15,6 +15,12 @@ function toDate(localDate, localTime) {
   return new Date(toInstant(localDate, localTime));
 }
 
+// The iOS picker shows the nearest allowed date, but reports no change when it does.
+function clampDate(localDate, minimumDate, maximumDate) {
+  if (minimumDate && localDate < minimumDate) return minimumDate;
+  return maximumDate && localDate > maximumDate ? maximumDate : localDate;
+}
+
 const MODES = {
   date: { toPickerDate: (value) => toDate(value, '12:00'), toValue: toLocalDate, formatValue: formatDate },
   time: {
@@ -38,7 +44,7 @@ export function DateTimeInput({ mode, value, onChange, label, minimumDate, maxim
     Keyboard.dismiss();
     const options = {
       mode,
-      value: value ? toPickerDate(value) : new Date(),
+      value: value ? toPickerDate(clampDate(value, minimumDate, maximumDate)) : new Date(),
       minimumDate: minimumDate ? toDate(minimumDate, '00:00') : undefined,
       maximumDate: maximumDate ? toDate(maximumDate, '23:59') : undefined,
     };

@@ -42,3 +42,9 @@ test('the limits include the whole of their days', () => {
     maximumDate: toInstant(date, '23:59'),
   });
 });
+
+test('Done on a date past the maximum reports the maximum, which the picker shows', () => {
+  const onChange = openDateTimeInput({ mode: 'date', value: '2031-01-01', maximumDate: '2026-05-11' });
+  pressButton('Done');
+  expect(onChange.mock.calls).toEqual([['2026-05-11']]);
+});
