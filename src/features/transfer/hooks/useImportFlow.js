@@ -19,7 +19,7 @@ const IMPORT_FAILED_MESSAGE =
 export function useImportFlow() {
   const dispatch = useDispatch();
   const today = useToday();
-  const { fileReader } = useServices();
+  const { deleteCacheFile, fileReader } = useServices();
   const [step, setStep] = useState(START_STEP);
   const [progress, setProgress] = useState(null);
 
@@ -46,6 +46,8 @@ export function useImportFlow() {
       if (file.question) return { name: 'question', sources, sourceIndex: index, file };
       files.push(file);
     }
+    sources.forEach(({ asset }) => deleteCacheFile(asset.uri));
+
     const plan = await dispatch(previewImport(files));
     // An account that already has some of a backup's records probably has newer settings too.
     const options = { restoresDeleted: false, restoresSettings: plan.duplicateCount === 0 };
