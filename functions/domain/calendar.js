@@ -1,7 +1,6 @@
 // A local date is a "YYYY-MM-DD" string with no time zone; such strings sort chronologically.
 // Date arithmetic runs in UTC, where every day has 24 hours.
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_MINUTE = 60_000;
@@ -19,7 +18,7 @@ export function toLocalTime(instant) {
 
 /** Epoch milliseconds of a local date and time in the device's time zone. A null time is midnight. */
 export function toInstant(localDate, localTime) {
-  return parseISO(`${localDate}T${localTime ?? '00:00'}`).getTime();
+  return Date.parse(`${localDate}T${localTime ?? '00:00'}:00`);
 }
 
 export function addDays(localDate, dayCount) {
