@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '#shared/hooks';
 import { colors, layout } from '#shared/theme';
 import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
@@ -13,6 +14,7 @@ const TONES = {
 
 export function Banner({ tone = 'info', title, message, actionLabel, onAction }) {
   const { icon, color, role } = TONES[tone];
+  useAnnouncement(tone === 'error' && (message ?? title));
   return (
     <Card tintColor={color}>
       <View accessible role={role} aria-live="polite" style={layout.columns}>

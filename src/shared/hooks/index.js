@@ -1,3 +1,4 @@
+export { useAnnouncement } from './useAnnouncement.js';
 export { useAsyncAction } from './useAsyncAction.js';
 export { useNow, useToday } from './useClock.js';
 export { ConfirmContext, useConfirm } from './useConfirm.js';

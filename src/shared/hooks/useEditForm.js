@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { playHaptic } from '#shared/haptics';
 import { useAsyncAction } from './useAsyncAction.js';
@@ -27,8 +27,14 @@ export function useEditForm({ schema, onSave, onSaved, isPrefilled = false, ...f
   const confirm = useConfirm();
   const form = useForm({ resolver: zodResolver(schema), ...formOptions });
   const isClosedRef = useRef(false);
+  const hasUnsavedChanges = form.formState.isDirty || isPrefilled;
 
-  usePreventRemove(form.formState.isDirty || isPrefilled, async ({ data }) => {
+  // iOS can freeze when the discard prompt opens during a cancelled swipe back.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasUnsavedChanges });
+  }, [navigation, hasUnsavedChanges]);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isClosedRef.current || (await confirm(DISCARD_PROMPT))) navigation.dispatch(data.action);
   });
 

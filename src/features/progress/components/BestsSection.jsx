@@ -1,7 +1,7 @@
 import { formatPieceKey, STANDARD_PIECE_KEYS } from '@bowball/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { AppText, ListCard, ListRow, Section } from '#shared/components';
+import { ListCard, ListRow, Section } from '#shared/components';
 import { selectBests, selectDistanceUnit } from '#shared/state';
 import { colors } from '#shared/theme';
 import { formatDate } from '#shared/utils';
@@ -25,10 +25,7 @@ function BestRow({ pieceKey, best }) {
   const distanceUnit = useSelector(selectDistanceUnit);
   const rowProps = { testID: `best-${pieceKey}`, title: formatPieceKey(pieceKey, distanceUnit) };
 
-  if (!best) {
-    const trailing = <AppText variant="footnote">No erg result yet</AppText>;
-    return <ListRow {...rowProps} color={colors.supportingText} trailing={trailing} />;
-  }
+  if (!best) return <ListRow {...rowProps} color={colors.supportingText} subtitle="No erg result yet" />;
   return (
     <ListRow
       {...rowProps}

@@ -1,7 +1,7 @@
 import { getEffortBand } from '@bowball/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Card, EffortTag, Figure, Tag } from '#shared/components';
 import { useToday } from '#shared/hooks';
@@ -12,8 +12,11 @@ import { usePbKeys } from '../hooks/usePbKeys.js';
 import { listCardFigures } from '../utils/figures.js';
 import { formatSessionType, formatWorkout } from '../utils/workout.js';
 
+const MIN_TITLE_WIDTH = 80;
+
 export const SessionCard = memo(function SessionCard({ session }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const distanceUnit = useSelector(selectDistanceUnit);
   const isPb = usePbKeys(session.id).length > 0;
@@ -24,8 +27,8 @@ export const SessionCard = memo(function SessionCard({ session }) {
       edgeColor={effortColors[getEffortBand(session.rpe)]}
       onPress={() => navigation.navigate('Result', { sessionId: session.id })}
     >
-      <View style={layout.columns}>
-        <View style={layout.fill}>
+      <View style={[layout.wrap, layout.columns]}>
+        <View style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
           <AppText variant="strong">{formatWorkout(session, distanceUnit)}</AppText>
           <AppText variant="footnote">
             {joinDetails(formatSessionType(session), formatDay(session.localDate, today))}

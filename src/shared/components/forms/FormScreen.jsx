@@ -1,14 +1,16 @@
 import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-controller';
 import { SAVE_FAILED_MESSAGE } from '#shared/copy';
-import { colors, layout, sizes, spacing } from '#shared/theme';
+import { useAnnouncement } from '#shared/hooks';
+import { colors, layout } from '#shared/theme';
 import { AppText } from '../AppText.jsx';
 import { Banner } from '../Banner.jsx';
 import { Button } from '../Button.jsx';
 import { StackScreen } from '../layout/StackScreen.jsx';
 
-// Keeps the focused field one page margin above the keyboard toolbar.
-const KEYBOARD_OFFSET = sizes.touchTarget + spacing.lg;
+// Measured from the caret. It clears the toolbar, the rest of the field and two lines of hint.
+const KEYBOARD_OFFSET = 128;
 
 /** The frame of a form. `editForm` comes from `useEditForm`; fields find it through context. */
 export function FormScreen({
@@ -20,13 +22,15 @@ export function FormScreen({
 }) {
   const { form, save, isSaving, saveError } = editForm;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const firstErrorMessage = findErrorMessage(form.formState.errors);
+  const { errors, isSubmitted } = form.formState;
+  const firstErrorMessage = isSubmitted && findErrorMessage(errors);
+  useAnnouncement(firstErrorMessage);
 
   const footer = (
     <>
       {saveError && <Banner tone="error" message={saveErrorMessage} />}
-      {form.formState.isSubmitted && firstErrorMessage ? (
-        <AppText variant="footnote" color={colors.error} style={layout.centeredText}>
+      {firstErrorMessage ? (
+        <AppText aria-live="polite" variant="footnote" color={colors.error} style={layout.centeredText}>
           {`Not saved. ${firstErrorMessage}`}
         </AppText>
       ) : null}
@@ -46,7 +50,9 @@ export function FormScreen({
         </KeyboardAwareScrollView>
       </StackScreen>
       {/* Number pads have no return key, so the toolbar supplies Previous, Next and Done. */}
-      {isKeyboardVisible && <KeyboardToolbar />}
+      <View style={[StyleSheet.absoluteFill, styles.toolbarLayer, !isKeyboardVisible && styles.hidden]}>
+        <KeyboardToolbar />
+      </View>
     </FormProvider>
   );
 }
@@ -57,3 +63,9 @@ function findErrorMessage(errors) {
   if (typeof errors.message === 'string') return errors.message;
   return Object.values(errors).map(findErrorMessage).find(Boolean);
 }
+
+const styles = StyleSheet.create({
+  toolbarLayer: { pointerEvents: 'box-none' },
+  // Hidden, not unmounted: the toolbar must receive the focus event that opens the keyboard.
+  hidden: { display: 'none' },
+});

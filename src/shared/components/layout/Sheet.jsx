@@ -16,7 +16,7 @@ export function Sheet({ title, footer, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.backdrop}>
+      <View onAccessibilityEscape={onClose} style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layout.fill} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
           <View style={styles.handle} />

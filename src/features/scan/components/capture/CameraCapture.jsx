@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Touchable } from '#shared/components';
 import { useAsyncAction } from '#shared/hooks';
 import { colors, layout, radii, spacing, surfaces } from '#shared/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { FrameGuide } from './FrameGuide.jsx';
 
 const SHUTTER_SIZE = 76;
@@ -14,6 +15,7 @@ export function CameraCapture({ onPhoto, onOpenLibrary, onClose, onFailure }) {
   const insets = useSafeAreaInsets();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  useHardwareBack(onClose);
   const capture = useAsyncAction(async () => {
     const photo = await cameraRef.current.takePictureAsync().catch(() => null);
     // The ref is null if the rower closed the camera during the capture.

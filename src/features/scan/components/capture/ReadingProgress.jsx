@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { AppText } from '#shared/components';
+import { useAnnouncement } from '#shared/hooks';
 import { colors, layout, surfaces } from '#shared/theme';
 import { usePhotoUris } from '../../hooks/usePhotoUris.js';
 
@@ -11,6 +12,7 @@ const BACKDROP_BLUR_RADIUS = 24;
 
 /** `imageRef` is undefined while the photo is being prepared. */
 export function ReadingProgress({ imageRef }) {
+  useAnnouncement('Reading…');
   const imageRefs = useMemo(() => (imageRef ? [imageRef] : []), [imageRef]);
   const [uri] = usePhotoUris(imageRefs);
   const sweepPercent = useSharedValue(0);

@@ -22,7 +22,7 @@ export function PhotoViewer({ uris, initialIndex, onClose }) {
       onRequestClose={onClose}
     >
       {/* A modal needs its own gesture root, and no other view has gestures. */}
-      <GestureHandlerRootView style={[surfaces.page, styles.viewer]}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={[surfaces.page, styles.viewer]}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={layout.fill}>
             <Animated.Image

@@ -23,6 +23,7 @@ export function SessionList({ sessions }) {
       windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled={false}
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
