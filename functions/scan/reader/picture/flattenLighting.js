@@ -16,6 +16,7 @@ const STROKE_DILUTION = 1.4;
 const MIN_CONTRAST_SHARE = 0.3;
 // An LCD keeps a faint image of its previous screen for a moment. Ink below this share is dropped.
 const GHOST_INK_SHARE = 0.2;
+const PALE_INK_SHARE = 0.45;
 
 /** Folds each pixel's horizontal window with `combine`, and transposes the result. */
 function filterRows({ pixels, width, height }, radius, combine) {
@@ -79,4 +80,9 @@ export function flattenLighting(image, pitchPx) {
     pixels[index] = (WHITE * (1 - inkShare)) / (1 - GHOST_INK_SHARE);
   }
   return { ...image, pixels };
+}
+
+/** Erases the paler ink of a flattened image: a strong afterimage, but also strokes that glare has thinned. */
+export function dropPaleInk(image) {
+  return { ...image, pixels: image.pixels.map((level) => level / (1 - PALE_INK_SHARE)) };
 }

@@ -1,4 +1,4 @@
-import { flattenLighting } from '../picture/flattenLighting.js';
+import { dropPaleInk, flattenLighting } from '../picture/flattenLighting.js';
 import { mean } from '../statistics.js';
 import { decodeGreedy, joinText } from '../text/decodeGreedy.js';
 import { detectStripes } from '../text/detectStripes.js';
@@ -17,9 +17,10 @@ const MAX_NARROWING = 1.25;
 
 /** Ways to show text to the recogniser. They differ so that their mistakes differ. */
 export const PASSES = {
-  line: { isFlattened: true, heightPitches: 1.05, stretch: 0.8 },
-  cell: { isFlattened: true, heightPitches: 1.15, stretch: 1.1 },
-  original: { isFlattened: false, heightPitches: 1, stretch: 0.9 },
+  line: { getImage: ({ flattened }) => flattened, heightPitches: 1.05, stretch: 0.8 },
+  cell: { getImage: ({ flattened }) => flattened, heightPitches: 1.15, stretch: 1.1 },
+  original: { getImage: ({ original }) => original, heightPitches: 1, stretch: 0.9 },
+  darkInk: { getImage: ({ flattened }) => dropPaleInk(flattened), heightPitches: 1.05, stretch: 1 },
 };
 
 function createRegion({ y, left, right }, { heightPitches, stretch }, narrowing) {
@@ -54,7 +55,7 @@ export async function readPanel(models, original) {
   const image = flattenLighting(original, PITCH_PX);
   function recognize(positions, pass, narrowing) {
     const regions = positions.map((position) => createRegion(position, pass, narrowing));
-    return recognizeRegions(models, pass.isFlattened ? image : original, regions);
+    return recognizeRegions(models, pass.getImage({ original, flattened: image }), regions);
   }
 
   const positions = findLines(await detectStripes(models, image, DETECTION_PITCH_PX / PITCH_PX));

@@ -12,7 +12,7 @@ const MIN_EVIDENCE_COUNT = 2;
 
 async function solveWithRereads(panel, table) {
   let hypotheses = solveTable(table);
-  for (const pass of [PASSES.cell, PASSES.original]) {
+  for (const pass of [PASSES.cell, PASSES.original, PASSES.darkInk]) {
     const cells = listDoubtfulCells(table, hypotheses[0]);
     if (cells.length === 0) break;
     await panel.reread(cells, pass);
