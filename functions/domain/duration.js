@@ -58,9 +58,7 @@ function parseBareNumber(text, bareUnit) {
   if (amount === 0 || bareUnit === 'seconds' || (hasTenths && !bareUnit)) return { value: amount };
   if (amount > MAX_BARE_MINUTES) return { error: FORMAT_ERROR };
   if (bareUnit === 'minutes' && !hasTenths) return { value: amount * SECONDS_PER_MINUTE };
-
-  const asMinutes = formatShortDuration(amount * SECONDS_PER_MINUTE);
-  return { error: `Minutes or seconds? Type ${asMinutes} or ${formatShortDuration(amount)}` };
+  return { error: 'Minutes or seconds? Type both, like 1.30 or 1:30' };
 }
 
 function parseClockParts(parts) {

@@ -1,6 +1,5 @@
 import {
   chooseEffort,
-  chooseOption,
   createRower,
   fillFields,
   getButton,
@@ -131,4 +130,25 @@ test('a failed write is shown and the form keeps its content', async ({ page }) 
 
   await expect(page.getByRole('alert')).toContainText("Couldn't save on this phone");
   await expect(getField(page, 'Time')).toHaveValue('7:20.0');
+});
+
+test('an interval added and removed again leaves a continuous piece', async ({ page }) => {
+  await getButton(page, 'Log').click();
+  await fillFields(page, TWO_K_FIELDS);
+  await chooseEffort(page, 9);
+  await getButton(page, 'Add interval').click();
+  await getButton(page, 'Remove interval 1').click();
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'PB · 2000 m')).toBeVisible();
+});
+
+test('an error clears when a change to another field resolves it', async ({ page }) => {
+  await getButton(page, 'Log').click();
+  await getButton(page, 'Add interval').click();
+  await getField(page, 'Interval 1 metres').fill('500');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Enter the total time')).toBeVisible();
+
+  await getField(page, 'Interval 1 time').fill('1.40');
+  await expect(getText(page, 'Enter the total time')).toHaveCount(0);
 });

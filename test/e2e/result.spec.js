@@ -70,3 +70,11 @@ test('the kilometre setting changes how distances are shown', async ({ page }) =
   await getButton(page, 'Back').click();
   await expect(getSessionCard(page, '7:20.0')).toContainText('2 km');
 });
+
+test('correcting only the split offers the time that matches it', async ({ page }) => {
+  await getSessionCard(page, '7:20.0').click();
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Split /500 m').fill('1.49.5');
+  await getButton(page, 'Change time to 7:18.0').click();
+  await expect(getField(page, 'Time')).toHaveValue('7:18.0');
+});

@@ -27,7 +27,8 @@ export function useEditForm({ schema, onSave, onSaved, isPrefilled = false, ...f
   const confirm = useConfirm();
   const form = useForm({ resolver: zodResolver(schema), ...formOptions });
   const isClosedRef = useRef(false);
-  const hasUnsavedChanges = form.formState.isDirty || isPrefilled;
+  const { isDirty, isSubmitted } = form.formState;
+  const hasUnsavedChanges = isDirty || isPrefilled;
 
   // iOS can freeze when the discard prompt opens during a cancelled swipe back.
   useEffect(() => {
@@ -37,6 +38,13 @@ export function useEditForm({ schema, onSave, onSaved, isPrefilled = false, ...f
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isClosedRef.current || (await confirm(DISCARD_PROMPT))) navigation.dispatch(data.action);
   });
+
+  // After a failed save, a change to one field can resolve the error of another.
+  const { subscribe, trigger } = form;
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => trigger() });
+  }, [isSubmitted, subscribe, trigger]);
 
   /** Leaves the screen without the discard prompt. */
   function close(navigate = navigation.goBack) {

@@ -31,7 +31,7 @@ describe('totals', () => {
   });
 
   test('a missing time is reported on the time field', () => {
-    assert.deepEqual(parseForm({ distanceM: '2000' }).messages, { durationSec: 'Enter the time' });
+    assert.deepEqual(parseForm({ distanceM: '2000' }).messages, { durationSec: 'Enter the total time' });
   });
 
   test('an impossible computed split is reported on the split field', () => {
@@ -54,9 +54,26 @@ describe('totals', () => {
     assert.deepEqual([fields.durationSec, fields.distanceM], [816, 4000]);
   });
 
+  test('the totals of a saved interval session follow its edited rows', () => {
+    const intervals = repeatInterval(4, { workM: 500, workSec: 110 });
+    const draft = buildSession({ structure: 'intervals', intervals });
+    const { fields } = parseForm({ intervals: typeRows(3, { workM: '500', workSec: '1:50' }) }, { draft });
+    assert.deepEqual([fields.durationSec, fields.distanceM], [330, 1500]);
+  });
+
+  test('a blank rate is the time-weighted rate of the rows', () => {
+    const intervals = [
+      ...typeRows(1, { workSec: '9:00', rateSpm: '20' }),
+      ...typeRows(1, { workSec: '1:00', rateSpm: '30' }),
+    ];
+    assert.equal(parseForm({ intervals }).fields.avgRateSpm, 21);
+  });
+
   test('three splits of a 2k do not supply its time', () => {
     const intervals = typeRows(3, { workM: '500', workSec: '1:50' });
-    assert.deepEqual(parseForm({ distanceM: '2000', intervals }).messages, { durationSec: 'Enter the time' });
+    assert.deepEqual(parseForm({ distanceM: '2000', intervals }).messages, {
+      durationSec: 'Enter the total time',
+    });
   });
 
   test('the distance field follows the kilometre setting', () => {
@@ -67,7 +84,16 @@ describe('totals', () => {
   });
 });
 
+test('a session moved to today without a start time is ordered as just rowed', () => {
+  const draft = { rpe: 6, durationSec: 1800, localDate: '2019-01-01' };
+  assert.equal(parseForm({ localDate: '2026-06-08' }, { draft }).fields.startedAt, NOW);
+});
+
 describe('validation', () => {
+  test('an empty form reports the time and the effort together', () => {
+    assert.deepEqual(Object.keys(parseForm({ rpe: null }).messages), ['durationSec', 'rpe']);
+  });
+
   test('effort is required', () => {
     assert.match(parseForm({ durationSec: '30', rpe: null }).messages.rpe, /Choose an effort/);
   });
@@ -82,7 +108,7 @@ describe('validation', () => {
   });
 
   test('a start later today is in the future', () => {
-    assert.match(parseForm({ durationSec: '30', localTime: '19:00' }).messages.localDate, /belong in Plan/);
+    assert.match(parseForm({ durationSec: '30', localTime: '19:00' }).messages.localTime, /belong in Plan/);
   });
 
   test('a prefilled future date is rejected', () => {

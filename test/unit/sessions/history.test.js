@@ -23,7 +23,9 @@ const SESSIONS = [
 ];
 
 function findIds(filter) {
-  return filterSessions(SESSIONS, { query: '', type: null, ...filter }).map((session) => session.id);
+  return filterSessions(SESSIONS, { query: '', type: null, ...filter }, { sprints: ['dist:500'] }).map(
+    (session) => session.id,
+  );
 }
 
 const expectedIdsByQuery = {
@@ -34,6 +36,7 @@ const expectedIdsByQuery = {
   '8 x 500': ['sprints'],
   'march 2026': ['sprints'],
   'october water': ['outing'],
+  PB: ['sprints'],
   kayak: [],
 };
 for (const [query, expectedIds] of Object.entries(expectedIdsByQuery)) {

@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import { describeDifference } from '../../../src/features/sessions/utils/comparison.js';
 import {
   createRepeatDraft,
+  findLongestPieceKey,
   findPreviousAttempt,
   formatWorkout,
 } from '../../../src/features/sessions/utils/workout.js';
@@ -19,7 +20,10 @@ describe('formatWorkout', () => {
     '30 min': buildSession({ durationSec: 1800, distanceM: 7500 }),
     '45 min': buildSession({ type: 'gym', durationSec: 2700, distanceM: null }),
     '4 × 500 m': buildIntervalSession(repeatInterval(4, { workM: 500, workSec: 110 })),
-    '3 × 20 min': buildIntervalSession(repeatInterval(3, { workM: 4800, workSec: 1200 })),
+    '3 × 20 min': buildIntervalSession(repeatInterval(3, { workM: 4800, workSec: 1200 }), {
+      distanceM: 14_400,
+      durationSec: 3600,
+    }),
     '2 intervals': buildIntervalSession([{ workM: 500 }, { workM: 1500 }]),
   };
   for (const [expected, session] of Object.entries(sessionsByExpectedName)) {
@@ -27,6 +31,19 @@ describe('formatWorkout', () => {
       assert.equal(formatWorkout(session, 'm'), expected);
     });
   }
+
+  test('counts repetitions from the totals when rows are missing', () => {
+    const session = buildIntervalSession(repeatInterval(8, { workSec: 90 }), {
+      durationSec: 1350,
+      distanceM: 5364,
+    });
+    assert.equal(formatWorkout(session, 'm'), '15 × 1:30');
+  });
+});
+
+test('findLongestPieceKey returns the top of a pyramid', () => {
+  const session = buildIntervalSession([500, 1000, 500].map((workM) => ({ workM })));
+  assert.equal(findLongestPieceKey(session), 'dist:1000');
 });
 
 describe('findPreviousAttempt', () => {

@@ -16,7 +16,7 @@ function toWorkTexts([durationSec = '', distanceM = '', splitSec = '']) {
 
 /**
  * Lets any two of time, distance and split fill in the third. `names` maps `WORK_FIELDS` to form paths.
- * Returns the parsed `work`, and `handleEdit(field)` to call after each edit by the user.
+ * Returns the parsed `work`, `handleEdit(field)` to call after each edit by the user, and `recomputeField`.
  */
 export function useWorkAutofill(names, { durationUnit, distanceUnit = 'm' } = {}) {
   const { getValues, setValue, clearErrors } = useFormContext();
@@ -35,6 +35,14 @@ export function useWorkAutofill(names, { durationUnit, distanceUnit = 'm' } = {}
   const isSplitDerived = Object.values(work).every(Boolean) && !hasSplitMismatch(work);
   const [previousComputedField, setComputedField] = useState(isSplitDerived ? 'splitSec' : null);
 
+  function recomputeField(field) {
+    const value = computeField(parseWork(toWorkTexts(getValues(paths))), field);
+    const formatValue = field === 'distanceM' ? formatDistanceValue : formatDuration;
+    setValue(names[field], value ? formatValue(value, distanceUnit) : '', { shouldDirty: true });
+    clearErrors(names[field]);
+    setComputedField(field);
+  }
+
   function handleEdit(editedField) {
     const texts = toWorkTexts(getValues(paths));
     // While the split is hidden it must not change the visible fields.
@@ -42,14 +50,9 @@ export function useWorkAutofill(names, { durationUnit, distanceUnit = 'm' } = {}
     const field = isSplitVisible
       ? chooseComputedField({ texts, editedField, previousComputedField })
       : 'splitSec';
-    setComputedField(field);
-    if (!field) return;
-
-    const value = computeField(parseWork(texts), field);
-    const formatValue = field === 'distanceM' ? formatDistanceValue : formatDuration;
-    setValue(names[field], value ? formatValue(value, distanceUnit) : '', { shouldDirty: true });
-    clearErrors(names[field]);
+    if (field) recomputeField(field);
+    else setComputedField(null);
   }
 
-  return { work, handleEdit };
+  return { work, handleEdit, recomputeField };
 }

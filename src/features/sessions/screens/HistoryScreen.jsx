@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Button, EmptyState, SegmentedControl, StackScreen, TextBox } from '#shared/components';
 import { SESSION_TYPE_LABELS } from '#shared/copy';
-import { selectSessions } from '#shared/state';
+import { selectBests, selectSessions } from '#shared/state';
 import { layout, spacing } from '#shared/theme';
 import { formatCount, toOptions } from '#shared/utils';
 import { SessionList } from '../components/history/SessionList.jsx';
@@ -14,9 +14,13 @@ const EMPTY_FILTER = { query: '', type: null };
 
 export function HistoryScreen({ navigation }) {
   const sessions = useSelector(selectSessions);
+  const { pbKeysBySessionId } = useSelector(selectBests);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const deferredFilter = useDeferredValue(filter);
-  const matches = useMemo(() => filterSessions(sessions, deferredFilter), [sessions, deferredFilter]);
+  const matches = useMemo(
+    () => filterSessions(sessions, deferredFilter, pbKeysBySessionId),
+    [sessions, deferredFilter, pbKeysBySessionId],
+  );
 
   const emptyState =
     sessions.length === 0 ? (
@@ -46,7 +50,7 @@ export function HistoryScreen({ navigation }) {
       <View style={[layout.stack, styles.filters]}>
         <TextBox
           aria-label="Search"
-          placeholder="Search: 2k, March, notes…"
+          placeholder="Search: 2k, PB, March, notes…"
           inputMode="search"
           autoCapitalize="none"
           autoCorrect={false}

@@ -18,7 +18,7 @@ export function ShareCardScreen({ route }) {
   const { sharer } = useServices();
   const session = useSelector((state) => selectRecordById(state, sessionId));
   const distanceUnit = useSelector(selectDistanceUnit);
-  const isPb = usePbKeys(sessionId).length > 0;
+  const pbKeys = usePbKeys(sessionId);
   const [previewSize, onPreviewLayout] = useLayoutWidth();
   const captureViewRef = useRef(null);
   const sharing = useAsyncAction(async () =>
@@ -26,7 +26,7 @@ export function ShareCardScreen({ route }) {
   );
   if (!session) return <MissingSessionScreen title="Share Card" />;
 
-  const cardProps = { session, distanceUnit, isPb };
+  const cardProps = { session, distanceUnit, pbKeys };
   return (
     <View style={layout.fill}>
       {/* A capture has the device's pixel density, so a copy behind the screen is laid out at the image size. */}

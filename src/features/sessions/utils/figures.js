@@ -9,9 +9,12 @@ import {
   parsePieceKey,
   RANGES,
 } from '@bowball/domain';
+import { doIntervalsMatchTotals } from './totals.js';
 import { inferPieceKey } from './workout.js';
 
 const MAX_CARD_FIGURES = 3;
+// Heart rate is health data, so it is never put on a share card.
+const SHARED_EXTRA_LABELS = ['Power', 'Effort', 'Load'];
 
 /** Distance, time, split and rate as `{ label, value, unit }`, without those that the session lacks. */
 export function listMainFigures(session, distanceUnit) {
@@ -28,7 +31,7 @@ export function listMainFigures(session, distanceUnit) {
 export function listSecondaryFigures(session, distanceUnit) {
   const { type, rpe, isRpeEstimated, avgSplitSec, heartRateBpm, dragFactor, restM } = session;
   const watts = type === 'erg' && avgSplitSec && Math.round(convertSplitToWatts(avgSplitSec));
-  const restSec = getTotalRestSec(session);
+  const restSec = doIntervalsMatchTotals(session) && getTotalRestSec(session);
   return [
     {
       label: isRpeEstimated ? 'Effort (estimated)' : 'Effort',
@@ -52,16 +55,25 @@ function getPresetLabel(session) {
 
 /** The figures that fit on one line of a card, without the one in its title. */
 export function listCardFigures(session, distanceUnit) {
-  const presetLabel = getPresetLabel(session);
   const load = { label: 'Load', value: String(Math.round(computeLoad(session))), unit: 'load' };
+  const presetLabel = getPresetLabel(session);
   return [...listMainFigures(session, distanceUnit), load]
-    .filter((figure) => figure.label !== presetLabel)
+    .filter(({ label }) => label !== presetLabel)
     .slice(0, MAX_CARD_FIGURES);
 }
 
-/** The figure that rowers quote: the split of intervals, the metres of a timed piece, otherwise the time. */
-export function chooseHeadlineFigure(session, mainFigures) {
-  const findFigure = (label) => mainFigures.find((figure) => figure.label === label);
-  if (session.structure === 'intervals') return findFigure('Split') ?? findFigure('Time');
-  return (getPresetLabel(session) === 'Time' && findFigure('Distance')) || findFigure('Time');
+/** The `headline` is what rowers quote: the split of intervals, otherwise the result of the piece. */
+export function getShareFigures(session, distanceUnit) {
+  const mainFigures = listMainFigures(session, distanceUnit);
+  const resultFigures = mainFigures.filter(({ label }) => label !== getPresetLabel(session));
+  const intervalSplit =
+    session.structure === 'intervals' && mainFigures.find(({ label }) => label === 'Split');
+  const headline = intervalSplit || resultFigures[0] || mainFigures[0];
+
+  const secondaryFigures = listSecondaryFigures(session, distanceUnit);
+  const extraFigures = SHARED_EXTRA_LABELS.flatMap((extraLabel) =>
+    secondaryFigures.filter(({ label }) => label === extraLabel),
+  );
+  const details = [...resultFigures.filter((figure) => figure !== headline), ...extraFigures];
+  return { headline, details: details.slice(0, MAX_CARD_FIGURES), hasResult: resultFigures.length > 0 };
 }

@@ -1,14 +1,7 @@
-import {
-  completeWork,
-  fieldSchemas,
-  intervalSchema,
-  isRowingType,
-  RANGES,
-  sumIntervalWork,
-  toInstant,
-} from '@bowball/domain';
+import { fieldSchemas, intervalSchema, isRowingType, RANGES, toInstant, toLocalDate } from '@bowball/domain';
 import { z } from 'zod';
 import { createDistanceTextSchema, createDurationTextSchema, createIntegerTextSchema } from '#shared/utils';
+import { resolveTotals } from './totals.js';
 
 const intervalValuesSchema = z
   .object({
@@ -38,7 +31,6 @@ function createValuesSchema(distanceUnit) {
     distanceM: createDistanceTextSchema(DISTANCE_SCHEMAS[distanceUnit], { bareUnit: distanceUnit }),
     avgSplitSec: createDurationTextSchema(fieldSchemas.splitSec),
     avgRateSpm: createIntegerTextSchema(fieldSchemas.rateSpm),
-    rpe: fieldSchemas.rpe,
     intervals: intervalListSchema,
     restM: createDistanceTextSchema(fieldSchemas.restM),
     heartRateBpm: createIntegerTextSchema(fieldSchemas.heartRateBpm),
@@ -68,40 +60,25 @@ function clearHiddenFields(values) {
   };
 }
 
-/** The total work of the interval rows as typed so far. Totals are null while a row is invalid. */
-export function sumIntervalValues(values) {
-  const { intervals } = clearHiddenFields(values);
-  return sumIntervalWork(intervalListSchema.safeParse(intervals).data ?? []);
+export function parseIntervalValues(values) {
+  return intervalListSchema.safeParse(clearHiddenFields(values).intervals).data ?? [];
 }
 
-function areDifferent(typedTotal, rowTotal) {
-  return typedTotal !== null && rowTotal !== null && typedTotal !== rowTotal;
-}
-
-// Blank totals come from the rows, unless a typed total shows that the rows are incomplete.
-function resolveWork({ durationSec, distanceM, avgSplitSec, intervals }) {
-  const rowTotals = sumIntervalWork(intervals);
-  const hasMissingRows =
-    areDifferent(durationSec, rowTotals.durationSec) || areDifferent(distanceM, rowTotals.distanceM);
-  const fallback = hasMissingRows ? {} : rowTotals;
-  return completeWork({
-    durationSec: durationSec ?? fallback.durationSec,
-    distanceM: distanceM ?? fallback.distanceM,
-    splitSec: avgSplitSec,
-  });
-}
-
-// Covers figures that were computed rather than typed.
-const resolvedWorkSchema = z.object({
-  durationSec: z.number('Enter the time').pipe(fieldSchemas.durationSec),
+// Runs after blank totals are filled in, so it also covers figures that were computed.
+const resolvedFieldsSchema = z.looseObject({
+  durationSec: z.number('Enter the total time').pipe(fieldSchemas.durationSec),
   distanceM: fieldSchemas.distanceM.nullable(),
   avgSplitSec: fieldSchemas.splitSec.nullable(),
+  rpe: fieldSchemas.rpe,
 });
 
-function applyResolvedWork(values) {
-  const { durationSec, distanceM } = resolveWork(values);
-  const avgSplitSec = isRowingType(values.type) ? completeWork({ durationSec, distanceM }).splitSec : null;
-  return { ...values, durationSec, distanceM, avgSplitSec, typedSplitSec: values.avgSplitSec };
+function resolveStartedAt({ localDate, localTime }, initialSession, now) {
+  // An unchanged start keeps its instant: the session may have been rowed in another time zone.
+  const isUnchanged = localDate === initialSession.localDate && localTime === initialSession.localTime;
+  if (isUnchanged && initialSession.startedAt) return Math.min(initialSession.startedAt, now);
+  // Midnight would order the session before those already logged today.
+  if (localTime === null && localDate === toLocalDate(now)) return now;
+  return toInstant(localDate, localTime);
 }
 
 /**
@@ -109,23 +86,23 @@ function applyResolvedWork(values) {
  * `initialSession` is the session or draft that the form opened with.
  */
 export function createSessionFormSchema({ initialSession, distanceUnit, clock }) {
-  function applyStartInstant(values, context) {
-    const { localDate, localTime } = values;
-    // An unchanged start keeps its instant: the session may have been rowed in another time zone.
-    const isUnchanged = localDate === initialSession.localDate && localTime === initialSession.localTime;
-    if (isUnchanged && initialSession.startedAt) return { ...values, startedAt: initialSession.startedAt };
-
-    const startedAt = toInstant(localDate, localTime);
-    if (startedAt > clock.now()) {
-      const message = 'This is in the future. Future sessions belong in Plan';
-      context.addIssue({ code: 'custom', path: ['localDate'], message });
+  function applyStartedAt(fields, context) {
+    const now = clock.now();
+    const startedAt = resolveStartedAt(fields, initialSession, now);
+    if (startedAt > now) {
+      const path = [fields.localDate === toLocalDate(now) ? 'localTime' : 'localDate'];
+      context.addIssue({
+        code: 'custom',
+        path,
+        message: 'This is in the future. Future sessions belong in Plan',
+      });
     }
-    return { ...values, startedAt };
+    return { ...fields, startedAt };
   }
 
   return z
     .preprocess(clearHiddenFields, createValuesSchema(distanceUnit))
-    .transform(applyResolvedWork)
-    .pipe(resolvedWorkSchema.loose())
-    .transform(applyStartInstant);
+    .transform((fields) => ({ ...fields, ...resolveTotals(fields), typedSplitSec: fields.avgSplitSec }))
+    .pipe(resolvedFieldsSchema)
+    .transform(applyStartedAt);
 }

@@ -4,11 +4,15 @@ import {
   parseDistance,
   parseDuration,
   parsePieceKey,
+  sumIntervalWork,
   toLocalDate,
   toLocalTime,
 } from '@bowball/domain';
 import { formatDistanceValue } from '#shared/utils';
 import { inferPieceKey } from './workout.js';
+
+/** Blank totals follow the interval rows. */
+export const BLANK_TOTALS = { durationSec: '', distanceM: '', avgSplitSec: '' };
 
 function toText(value, format = String) {
   return value ? format(value) : '';
@@ -33,9 +37,16 @@ export function toIntervalValues(interval) {
   };
 }
 
+function hasSummedTotals({ id, structure, intervals, durationSec, distanceM }) {
+  if (!id || structure !== 'intervals') return false;
+  const intervalTotals = sumIntervalWork(intervals);
+  return intervalTotals.durationSec === durationSec && intervalTotals.distanceM === distanceM;
+}
+
 export function toFormValues(session, distanceUnit) {
   return {
     type: session.type,
+    machine: session.machine ?? null,
     localDate: session.localDate,
     localTime: session.localTime,
     durationSec: toText(session.durationSec, formatDuration),
@@ -45,11 +56,15 @@ export function toFormValues(session, distanceUnit) {
     rpe: session.rpe ?? null,
     isRpeEstimated: session.isRpeEstimated ?? false,
     structure: session.structure,
-    intervals: session.intervals.map(toIntervalValues),
+    intervals: session.intervals.map((interval, draftIndex) => ({
+      ...toIntervalValues(interval),
+      draftIndex,
+    })),
     restM: toText(session.restM),
     heartRateBpm: toText(session.heartRateBpm),
     dragFactor: toText(session.dragFactor),
     notes: session.notes ?? '',
+    ...(hasSummedTotals(session) && BLANK_TOTALS),
   };
 }
 

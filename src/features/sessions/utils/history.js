@@ -30,13 +30,14 @@ function containsTerm(searchText, term) {
   return precedingTexts.some((text) => !/\d[.:]?$/.test(text));
 }
 
-/** Keeps the sessions of `type` (null for all) that match every word of `query`. */
-export function filterSessions(sessions, { query, type }) {
+/** Keeps the sessions of `type` (null for all) that match every word of `query`; "pb" matches a best. */
+export function filterSessions(sessions, { query, type }, pbKeysBySessionId) {
   const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const isMatch = (session, term) =>
+    (term === 'pb' && Object.hasOwn(pbKeysBySessionId, session.id)) ||
+    containsTerm(getSearchText(session), term);
   return sessions.filter(
-    (session) =>
-      (type === null || session.type === type) &&
-      terms.every((term) => containsTerm(getSearchText(session), term)),
+    (session) => (type === null || session.type === type) && terms.every((term) => isMatch(session, term)),
   );
 }
 

@@ -1,7 +1,5 @@
 import { computeSplitSec, formatDistance, formatDuration, hasSplitMismatch } from '@bowball/domain';
 
-export const MISMATCH_TITLE = "Time, distance and split don't agree";
-
 /** Explains why the split of `work` disagrees with its time and distance; null when they agree. */
 export function describeMismatch(work, distanceUnit) {
   if (!hasSplitMismatch(work)) return null;

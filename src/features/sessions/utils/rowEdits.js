@@ -3,14 +3,14 @@ const IDENTIFYING_FIELDS = ['workSec', 'workM', 'splitSec', 'rateSpm'];
 /**
  * Applies the user's changes, from `previousRows` to `editedRows`, to the same rows in `nextRows`.
  * A scanned page can precede the rows already shown, so an edit cannot simply keep its index.
- * If the user has added or removed rows, `nextRows` replace them.
+ * `draftIndex` links an edited row to its original; a row added by hand has none and is replaced.
  */
 export function applyRowEdits({ previousRows, editedRows, nextRows }) {
-  if (editedRows.length !== previousRows.length) return nextRows;
   const offset = findRowOffset(previousRows, nextRows);
   return nextRows.map((row, nextIndex) => {
     const index = nextIndex - offset;
-    const edits = Object.entries(editedRows[index] ?? {}).filter(
+    const editedRow = editedRows.find(({ draftIndex }) => draftIndex === index);
+    const edits = Object.entries(editedRow ?? {}).filter(
       ([field, value]) => value !== previousRows[index][field],
     );
     return { ...row, ...Object.fromEntries(edits) };

@@ -9,6 +9,7 @@ import {
 } from '@bowball/domain';
 import { MACHINE_LABELS, SESSION_TYPE_LABELS } from '#shared/copy';
 import { formatCount } from '#shared/utils';
+import { doIntervalsMatchTotals } from './totals.js';
 
 const ROUND_DISTANCE_M = 50;
 const PRESET_DISTANCE_M = 1000;
@@ -30,7 +31,7 @@ function areAllEqual(values) {
 }
 
 /** The piece key of each interval, or the single key of a continuous session. */
-export function listWorkoutKeys(session) {
+function listWorkoutKeys(session) {
   if (session.structure === 'splits') return [inferPieceKey(session)];
   const { intervals } = session;
   const hasFixedDistance = areAllEqual(intervals.map((interval) => interval.workM));
@@ -41,13 +42,33 @@ export function listWorkoutKeys(session) {
   });
 }
 
-/** "2000 m", "30 min", "8 × 500 m" or "5 intervals". */
+// Counted from the totals, because a scan can be saved without some of its rows.
+function countRepetitions(session, pieceKey) {
+  const { distanceM, durationSec } = parsePieceKey(pieceKey);
+  return distanceM ? session.distanceM / distanceM : session.durationSec / durationSec;
+}
+
+/** "2000 m", "30 min", "8 × 500 m", "5 intervals", or "Intervals" when their number is unknown. */
 export function formatWorkout(session, distanceUnit) {
   const workoutKeys = listWorkoutKeys(session);
-  if (workoutKeys.length === 0) return 'Intervals';
-  if (!areAllEqual(workoutKeys)) return formatCount(workoutKeys.length, 'interval');
-  const pieceName = formatPieceKey(workoutKeys[0], distanceUnit);
-  return session.structure === 'intervals' ? `${workoutKeys.length} × ${pieceName}` : pieceName;
+  const [firstKey] = workoutKeys;
+  if (session.structure === 'splits') return formatPieceKey(firstKey, distanceUnit);
+  if (!firstKey) return 'Intervals';
+
+  const hasEveryRow = doIntervalsMatchTotals(session);
+  if (!areAllEqual(workoutKeys))
+    return hasEveryRow ? formatCount(workoutKeys.length, 'interval') : 'Intervals';
+  const count = hasEveryRow ? workoutKeys.length : countRepetitions(session, firstKey);
+  return Number.isInteger(count) ? `${count} × ${formatPieceKey(firstKey, distanceUnit)}` : 'Intervals';
+}
+
+/** The key of the session's longest piece. Undefined for an interval session without rows. */
+export function findLongestPieceKey(session) {
+  const workoutKeys = listWorkoutKeys(session);
+  if (session.structure === 'splits') return workoutKeys[0];
+  const hasEveryDistance = session.intervals.every((interval) => interval.workM);
+  const lengths = session.intervals.map(({ workM, workSec }) => (hasEveryDistance ? workM : workSec) ?? 0);
+  return workoutKeys[lengths.indexOf(Math.max(...lengths))];
 }
 
 export function formatSessionType({ type, machine }) {

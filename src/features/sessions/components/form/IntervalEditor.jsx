@@ -2,46 +2,56 @@ import { isRowingType, LIMITS } from '@bowball/domain';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AddButton, AppText, ChoiceField, NumberField } from '#shared/components';
-import { colors, spacing } from '#shared/theme';
+import { colors, layout, spacing } from '#shared/theme';
 import { createNextIntervalValues } from '../../utils/formValues.js';
 import { IntervalFields } from './IntervalFields.jsx';
 import { IntervalTotals } from './IntervalTotals.jsx';
 
 const STRUCTURE_OPTIONS = [
-  { value: 'splits', label: 'One piece' },
-  { value: 'intervals', label: 'With rest' },
+  {
+    value: 'splits',
+    label: 'One piece',
+    addLabel: 'Add split',
+    hint: 'The rows are splits of one continuous piece.',
+  },
+  {
+    value: 'intervals',
+    label: 'With rest',
+    addLabel: 'Add interval',
+    hint: 'The rows are separate pieces. Totals count work only.',
+  },
 ];
 
-const STRUCTURE_HINTS = {
-  splits: 'The rows are splits of one continuous piece.',
-  intervals: 'The rows are separate pieces. Totals count work only.',
-};
+const LIMIT_MESSAGE = `A session can have at most ${LIMITS.intervalsPerSession} intervals.`;
 
 export function IntervalEditor({ getFieldProps, distanceUnit }) {
-  const { getValues, setValue } = useFormContext();
+  const { formState, getValues, setValue } = useFormContext();
   const { fields: rows, append, remove } = useFieldArray({ name: 'intervals' });
   const [type, structure] = useWatch({ name: ['type', 'structure'] });
   const hasRest = structure === 'intervals';
+  const isStructureChosen = hasRest || rows.length > 0;
+  const selectedOption = STRUCTURE_OPTIONS.find((option) => option.value === structure);
 
-  function addRow() {
-    if (rows.length === 0) setValue('structure', 'intervals', { shouldDirty: true });
+  function addRow(rowStructure) {
+    setValue('structure', rowStructure, { shouldDirty: true });
     append(createNextIntervalValues(getValues('intervals').at(-1)), { shouldFocus: false });
+  }
+
+  function removeRow(index) {
+    // Otherwise a row added by mistake would leave a continuous piece marked as intervals, with no PB.
+    if (rows.length === 1) setValue('structure', formState.defaultValues.structure, { shouldDirty: true });
+    remove(index);
   }
 
   return (
     <View style={styles.editor}>
-      {(hasRest || rows.length > 0) && (
+      {isStructureChosen && (
         <ChoiceField
           {...getFieldProps('structure')}
           label="Intervals"
           options={STRUCTURE_OPTIONS}
-          hint={STRUCTURE_HINTS[structure]}
+          hint={selectedOption.hint}
         />
-      )}
-      {getFieldProps('intervals').isUncertain && (
-        <AppText variant="footnote" color={colors.warning}>
-          Check that no row is missing or repeated.
-        </AppText>
       )}
       {rows.map((row, index) => (
         <IntervalFields
@@ -50,15 +60,27 @@ export function IntervalEditor({ getFieldProps, distanceUnit }) {
           hasRest={hasRest}
           isRowing={isRowingType(type)}
           getFieldProps={getFieldProps}
-          onRemove={() => remove(index)}
+          onRemove={() => removeRow(index)}
         />
       ))}
       {rows.length < LIMITS.intervalsPerSession ? (
-        <AddButton label={hasRest || rows.length === 0 ? 'Add interval' : 'Add split'} onPress={addRow} />
+        <View style={layout.wrap}>
+          {(isStructureChosen ? [selectedOption] : STRUCTURE_OPTIONS).map(({ value, addLabel }) => (
+            <View key={value} style={styles.addButton}>
+              <AddButton label={addLabel} onPress={() => addRow(value)} />
+            </View>
+          ))}
+        </View>
       ) : (
-        <AppText variant="footnote">{`A session can have at most ${LIMITS.intervalsPerSession} intervals.`}</AppText>
+        <AppText variant="footnote">{LIMIT_MESSAGE}</AppText>
       )}
-      <IntervalTotals distanceUnit={distanceUnit} />
+      {getFieldProps('intervals').isUncertain ? (
+        <AppText variant="footnote" color={colors.warning}>
+          Check that no row is missing or repeated.
+        </AppText>
+      ) : (
+        <IntervalTotals distanceUnit={distanceUnit} />
+      )}
       {hasRest && (
         <NumberField
           {...getFieldProps('restM')}
@@ -73,4 +95,5 @@ export function IntervalEditor({ getFieldProps, distanceUnit }) {
 
 const styles = StyleSheet.create({
   editor: { gap: spacing.md },
+  addButton: { flexGrow: 1 },
 });

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ChoiceField, FormScreen } from '#shared/components';
-import { SESSION_TYPE_LABELS } from '#shared/copy';
+import { FormScreen } from '#shared/components';
 import { useConfirm, useEditForm } from '#shared/hooks';
 import { useServices } from '#shared/services';
 import { saveRecord, selectDistanceUnit } from '#shared/state';
-import { toOptions } from '#shared/utils';
 import { useDraftRefill } from '../../hooks/useDraftRefill.js';
 import { createSessionFormSchema } from '../../utils/formSchema.js';
 import { applyDraftDefaults, toFormValues } from '../../utils/formValues.js';
-import { describeMismatch } from '../../utils/mismatch.js';
+import { findSaveWarning, toSessionFields } from '../../utils/saveWarning.js';
 import { DetailFields } from './DetailFields.jsx';
 import { IntervalEditor } from './IntervalEditor.jsx';
 import { SessionEffortField } from './SessionEffortField.jsx';
 import { StartFields } from './StartFields.jsx';
 import { SummaryFields } from './SummaryFields.jsx';
+import { TypeFields } from './TypeFields.jsx';
+
+const WARNING_BUTTONS = { confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' };
 
 /**
  * The screen that creates or edits a session. `draft` is any subset of a session's fields; with an `id`,
@@ -31,10 +32,10 @@ export function SessionForm({ draft = {}, uncertainFields = [], header, ...scree
   const [openedAt] = useState(clock.now);
   const initialSession = applyDraftDefaults(draft, openedAt);
 
-  async function saveSession({ typedSplitSec, ...fields }) {
-    const mismatch = describeMismatch({ ...fields, splitSec: typedSplitSec }, distanceUnit);
-    if (mismatch && !(await confirm(createMismatchPrompt(mismatch)))) return false;
-    return dispatch(saveRecord({ ...initialSession, ...fields, recordType: 'session' }));
+  async function saveSession(fields) {
+    const warning = findSaveWarning(fields, distanceUnit);
+    if (warning && !(await confirm({ ...warning, ...WARNING_BUTTONS }))) return false;
+    return dispatch(saveRecord({ ...initialSession, ...toSessionFields(fields), recordType: 'session' }));
   }
 
   function openResult(session) {
@@ -57,7 +58,7 @@ export function SessionForm({ draft = {}, uncertainFields = [], header, ...scree
   return (
     <FormScreen editForm={editForm} {...screenProps}>
       {header}
-      <ChoiceField {...getFieldProps('type')} label="Type" options={toOptions(SESSION_TYPE_LABELS)} />
+      <TypeFields getFieldProps={getFieldProps} />
       <SummaryFields getFieldProps={getFieldProps} distanceUnit={distanceUnit} />
       <SessionEffortField />
       <StartFields getFieldProps={getFieldProps} />
@@ -65,13 +66,4 @@ export function SessionForm({ draft = {}, uncertainFields = [], header, ...scree
       <DetailFields getFieldProps={getFieldProps} />
     </FormScreen>
   );
-}
-
-function createMismatchPrompt(mismatch) {
-  return {
-    title: 'Check the split',
-    message: `${mismatch} If you save, the split is worked out from the time and distance.`,
-    confirmLabel: 'Save anyway',
-    cancelLabel: 'Keep editing',
-  };
 }

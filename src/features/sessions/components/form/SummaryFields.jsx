@@ -1,21 +1,23 @@
-import { formatDuration, isRowingType } from '@bowball/domain';
+import { formatDuration, isRowingType, sumIntervalWork } from '@bowball/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, DurationField, NumberField } from '#shared/components';
+import { AppText, DurationField, NumberField } from '#shared/components';
 import { layout, spacing } from '#shared/theme';
 import { formatDistanceValue } from '#shared/utils';
-import { useRowTotals } from '../../hooks/useRowTotals.js';
+import { useParsedIntervals } from '../../hooks/useParsedIntervals.js';
 import { useWorkAutofill } from '../../hooks/useWorkAutofill.js';
-import { describeMismatch, MISMATCH_TITLE } from '../../utils/mismatch.js';
+import { SplitNotice } from './SplitNotice.jsx';
 
 const WORK_FIELD_NAMES = { durationSec: 'durationSec', distanceM: 'distanceM', splitSec: 'avgSplitSec' };
 
 export function SummaryFields({ getFieldProps, distanceUnit }) {
   const type = useWatch({ name: 'type' });
-  const { work, handleEdit } = useWorkAutofill(WORK_FIELD_NAMES, { durationUnit: 'minutes', distanceUnit });
-  const rowTotals = useRowTotals();
+  const { work, handleEdit, recomputeField } = useWorkAutofill(WORK_FIELD_NAMES, {
+    durationUnit: 'minutes',
+    distanceUnit,
+  });
+  const rowTotals = sumIntervalWork(useParsedIntervals());
   const isRowing = isRowingType(type);
-  const mismatch = isRowing && describeMismatch(work, distanceUnit);
 
   return (
     <View style={styles.fields}>
@@ -54,14 +56,11 @@ export function SummaryFields({ getFieldProps, distanceUnit }) {
           />
         </View>
       )}
-      {mismatch ? (
-        <Banner tone="warning" title={MISMATCH_TITLE} message={mismatch} />
-      ) : (
-        <AppText variant="footnote">
-          Type 7.20.0 for 7:20.0, or 45 for 45 minutes.
-          {isRowing && ' Any two of time, distance and split fill in the third.'}
-        </AppText>
-      )}
+      {isRowing && <SplitNotice work={work} distanceUnit={distanceUnit} onRecompute={recomputeField} />}
+      <AppText variant="footnote">
+        Type 7.20.0 for 7:20.0, or 45 for 45 minutes.
+        {isRowing && ' Any two of time, distance and split fill in the third.'}
+      </AppText>
     </View>
   );
 }

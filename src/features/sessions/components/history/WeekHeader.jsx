@@ -1,4 +1,4 @@
-import { formatDistance, sumVolume } from '@bowball/domain';
+import { formatDistance, roundTotalMetres, sumVolume } from '@bowball/domain';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '#shared/components';
@@ -11,14 +11,13 @@ export function WeekHeader({ weekStart, sessions }) {
   const today = useToday();
   const distanceUnit = useSelector(selectDistanceUnit);
   const { metres, minutes } = sumVolume(sessions);
+  const distance = metres && formatDistance(roundTotalMetres(metres, distanceUnit), distanceUnit);
   return (
     <View style={[layout.wrap, styles.header]}>
       <AppText role="heading" variant="caption">
         {formatWeek(weekStart, today)}
       </AppText>
-      <AppText variant="chartLabel">
-        {joinDetails(metres && formatDistance(metres, distanceUnit), `${minutes} min`)}
-      </AppText>
+      <AppText variant="chartLabel">{joinDetails(distance, `${minutes} min`)}</AppText>
     </View>
   );
 }

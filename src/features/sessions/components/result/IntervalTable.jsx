@@ -26,7 +26,10 @@ function listColumns(type, distanceUnit) {
 }
 
 export function IntervalTable({ session, distanceUnit }) {
-  const columns = listColumns(session.type, distanceUnit);
+  const rows = session.intervals.map((interval) => ({ ...interval, ...getIntervalWork(interval) }));
+  const columns = listColumns(session.type, distanceUnit).filter(({ field }) =>
+    rows.some((row) => row[field]),
+  );
 
   function renderCells(variant, rowNumber, getText) {
     const textProps = { variant, maxFontSizeMultiplier: MAX_FONT_SCALE };
@@ -44,9 +47,8 @@ export function IntervalTable({ session, distanceUnit }) {
     );
   }
 
-  function renderRow(interval, index) {
-    const { restSec, heartRateBpm } = interval;
-    const figures = { ...interval, ...getIntervalWork(interval) };
+  function renderRow(figures, index) {
+    const { restSec, heartRateBpm } = figures;
     const details = joinDetails(
       heartRateBpm && `${heartRateBpm} bpm`,
       restSec && `${formatShortDuration(restSec)} rest`,
@@ -70,7 +72,7 @@ export function IntervalTable({ session, distanceUnit }) {
       <View accessible style={styles.row}>
         {renderCells('caption', '#', (column) => column.heading)}
       </View>
-      {session.intervals.map(renderRow)}
+      {rows.map(renderRow)}
     </ListCard>
   );
 }

@@ -1,9 +1,9 @@
 import { TargetCard } from '#features/targets';
 import { Section } from '#shared/components';
-import { listWorkoutKeys } from '../../utils/workout.js';
+import { findLongestPieceKey } from '../../utils/workout.js';
 
 export function NextTargetSection({ session }) {
-  const [pieceKey] = listWorkoutKeys(session);
+  const pieceKey = findLongestPieceKey(session);
   if (!pieceKey) return null;
   return (
     <Section title="Next time">

@@ -1,21 +1,23 @@
-import { getEffortBand } from '@bowball/domain';
+import { formatPieceKey, getEffortBand } from '@bowball/domain';
 import { Text, View } from 'react-native';
 import { Logo } from '#shared/components';
 import { EFFORT_LABELS } from '#shared/copy';
-import { colors, effortColors } from '#shared/theme';
+import { effortColors } from '#shared/theme';
 import { formatDate, joinDetails } from '#shared/utils';
-import { chooseHeadlineFigure, listMainFigures } from '../../utils/figures.js';
+import { getShareFigures } from '../../utils/figures.js';
 import { formatSessionType, formatWorkout } from '../../utils/workout.js';
 import { ShareCardBackdrop } from './ShareCardBackdrop.jsx';
 import { createShareCardStyles } from './shareCardStyles.js';
 
 /** A square picture of a result. Every dimension scales with `size`, and none with the system text size. */
-export function ShareCard({ session, distanceUnit, isPb, size }) {
+export function ShareCard({ session, distanceUnit, pbKeys, size }) {
   const styles = createShareCardStyles(size);
   const band = getEffortBand(session.rpe);
   const effortColor = effortColors[band];
-  const figures = listMainFigures(session, distanceUnit);
-  const headline = chooseHeadlineFigure(session, figures);
+  const { headline, details, hasResult } = getShareFigures(session, distanceUnit);
+  // A best set by one interval names its piece, as the headline is the session's average.
+  const pbPieceName =
+    session.structure === 'intervals' && pbKeys[0] && formatPieceKey(pbKeys[0], distanceUnit);
 
   return (
     <View style={styles.card}>
@@ -24,11 +26,11 @@ export function ShareCard({ session, distanceUnit, isPb, size }) {
         <CardText style={styles.caption}>
           {joinDetails(formatSessionType(session), formatDate(session.localDate))}
         </CardText>
-        {isPb && <CardText style={[styles.tag, { backgroundColor: colors.personalBest }]}>PB</CardText>}
+        {pbKeys.length > 0 && <CardText style={styles.tag}>{joinDetails('PB', pbPieceName)}</CardText>}
       </View>
       <View>
         <CardText style={[styles.workout, { color: effortColor }]}>
-          {formatWorkout(session, distanceUnit)}
+          {hasResult ? formatWorkout(session, distanceUnit) : `${formatSessionType(session)} session`}
         </CardText>
         <CardText style={styles.headline}>
           {headline.value}
@@ -36,17 +38,15 @@ export function ShareCard({ session, distanceUnit, isPb, size }) {
         </CardText>
       </View>
       <View style={[styles.row, styles.figures]}>
-        {figures
-          .filter((figure) => figure !== headline)
-          .map(({ label, value, unit }) => (
-            <View key={label}>
-              <CardText style={styles.caption}>{label}</CardText>
-              <CardText style={styles.figure}>
-                {value}
-                {unit && <CardText style={styles.figureUnit}>{` ${unit}`}</CardText>}
-              </CardText>
-            </View>
-          ))}
+        {details.map(({ label, value, unit }) => (
+          <View key={label}>
+            <CardText style={styles.caption}>{label}</CardText>
+            <CardText style={styles.figure}>
+              {value}
+              {unit && <CardText style={styles.figureUnit}>{` ${unit}`}</CardText>}
+            </CardText>
+          </View>
+        ))}
       </View>
       <View style={styles.row}>
         <View style={styles.brand}>
