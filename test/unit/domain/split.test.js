@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { completeWork, computeSplitSec, convertSplitToWatts, hasSplitMismatch } from '@bowball/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 describe('computeSplitSec', () => {
   const cases = [
