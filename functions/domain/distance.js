@@ -5,6 +5,7 @@ export const METRES_PER_KILOMETRE = 1000;
 const MIN_FRACTIONAL_METRES = 100;
 // Rowers write 2000 and 6000 without a separator.
 const MIN_GROUPED_NUMBER = 10_000;
+const KILOMETRE_TOTAL_STEP_M = 100;
 
 const DISTANCE_PATTERN = /^([\d.,'’ ]*\d) ?(?:(k|km|kilomet(?:re|er)s?)|(m|met(?:re|er)s?))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}(?:[.,'’ ]\d{3})+)(?:[.,](\d{1,2}))?$/;
@@ -67,4 +68,10 @@ export function formatDistanceParts(metres, distanceUnit = 'm') {
 export function formatDistance(metres, distanceUnit) {
   const { value, unit } = formatDistanceParts(metres, distanceUnit);
   return `${value} ${unit}`;
+}
+
+/** Rounds the total of several sessions, so that it has at most one decimal when shown in kilometres. */
+export function roundTotalMetres(metres, distanceUnit) {
+  if (formatDistanceParts(metres, distanceUnit).unit === 'm') return metres;
+  return Math.round(metres / KILOMETRE_TOTAL_STEP_M) * KILOMETRE_TOTAL_STEP_M;
 }

@@ -21,6 +21,7 @@ export {
   formatNumber,
   METRES_PER_KILOMETRE,
   parseDistance,
+  roundTotalMetres,
 } from './distance.js';
 export {
   formatDuration,
@@ -56,8 +57,13 @@ export {
   TIME_PIECE_KEYS,
   toPieceKey,
 } from './pieces.js';
-export { buildPlanWeeks, copyPlannedWeek, linkPlannedSessions } from './plan.js';
-export { createDraftFromPlan, getPlannedPieceKey } from './plannedWork.js';
+export { buildPlanWeeks, copyPlannedWeek, getFirstPlanDate, linkPlannedSessions } from './plan.js';
+export {
+  createDraftFromPlan,
+  estimatePlannedMin,
+  getPlannedPieceKey,
+  parsePlannedOutline,
+} from './plannedWork.js';
 export { ERROR_REASONS, PUSH_OUTCOMES, RECEIPT_ERROR_REASONS, SCAN_ERROR_REASONS } from './protocol.js';
 export { intervalSchema, parseRecord } from './recordSchemas.js';
 export {
@@ -67,12 +73,14 @@ export {
   LOG_TONIGHT_ID,
   PROFILE_ID,
   RECORD_TYPES,
+  TRIAL_NOTICE_ID,
 } from './records.js';
 export {
   compareSessions,
   getIntervalWork,
   getTotalRestSec,
   getVolumeM,
+  hasEqualWork,
   isRowingType,
   SESSION_TYPES,
   sumIntervalWork,
@@ -88,5 +96,12 @@ export {
   hasSplitMismatch,
   SPLIT_DISTANCE_M,
 } from './split.js';
-export { computeTarget, computeTrainingRange, findTargetReference, RACE_DISTANCE_M } from './targets.js';
+export {
+  computeRepeatSplitSec,
+  computeTarget,
+  computeTrainingRange,
+  findTargetReference,
+  RACE_DISTANCE_M,
+  REFERENCE_WINDOW_DAYS,
+} from './targets.js';
 export { computeWeeklyVolume, filterSessionsByWeek, sumVolume } from './volume.js';

@@ -24,6 +24,10 @@ const SET_PATTERN = /^(\d+) ?x ?\(([^()]+)\)(.*)$/;
 const LEADING_COUNT_PATTERN = /^(\d+) ?x(.+)$/;
 const TRAILING_COUNT_PATTERN = /^(.+)x ?(\d+)$/;
 const WORK_SEPARATOR_PATTERN = /[-+,/]/;
+// `10x30/30` is in seconds and `3x20/2` in minutes, and nothing in the text tells them apart.
+const UNITLESS_TIMES_PATTERN = /^\d{1,2} ?x ?\d{1,2} ?\/ ?\d+$/;
+// On the water, `2x 16k` is more likely 16 km in a double scull than two pieces.
+const BOAT_CLASS_PATTERN = /^[248]x /;
 
 /**
  * Parses an outline such as `8x500m/3:30r` into `{ intervals, rateSpm }`, where each interval is
@@ -52,6 +56,9 @@ function parseSets(notation, sessionType) {
 
 function parseRepetitions(notation, sessionType) {
   const { workText, restSec } = extractRest(notation);
+  const isBoatClass = sessionType === 'water' && restSec === 0 && BOAT_CLASS_PATTERN.test(workText);
+  if (isBoatClass || UNITLESS_TIMES_PATTERN.test(trimPunctuation(notation))) return null;
+
   const { listText, count } = extractCount(workText);
   const works = parseWorkList(listText, sessionType);
   if (!works || restSec === null) return null;

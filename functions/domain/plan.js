@@ -3,6 +3,11 @@ import { computePlannedLoad } from './effort.js';
 import { compareSessions } from './sessions.js';
 import { filterSessionsByWeek, sumVolume } from './volume.js';
 
+/** The earliest date that Plan shows: Monday of last week. */
+export function getFirstPlanDate(today) {
+  return addWeeks(getWeekStart(today), -1);
+}
+
 /**
  * Pairs each planned session with the session logged for it, as
  * `{ plannedSession, loggedSession, status }`. The status is "done" while such a session exists.

@@ -4,11 +4,11 @@ import { toPieceKey } from './pieces.js';
 import { isRowingType } from './sessions.js';
 import { computeDurationSec } from './split.js';
 
-// Only ranks a distance against a time in an outline that has both.
+// Converts a distance to a time where an estimate is enough.
 const NOMINAL_SPLIT_SEC = 120;
 
 /** Rowers often name a session by its outline, so the title is parsed when the outline is blank. */
-function parsePlannedOutline({ intervalOutline, title, type }) {
+export function parsePlannedOutline({ intervalOutline, title, type }) {
   return parseOutline(intervalOutline.trim() || title, type);
 }
 
@@ -20,6 +20,12 @@ export function getPlannedPieceKey(plannedSession) {
     estimateWorkSec(interval) > estimateWorkSec(longest) ? interval : longest,
   );
   return toPieceKey({ distanceM: workM, durationSec: workSec });
+}
+
+/** The work of a parsed outline in whole minutes, rounded up. */
+export function estimatePlannedMin({ intervals }) {
+  const workSec = intervals.reduce((total, interval) => total + estimateWorkSec(interval), 0);
+  return Math.ceil(workSec / SECONDS_PER_MINUTE);
 }
 
 function estimateWorkSec({ workSec, workM }) {

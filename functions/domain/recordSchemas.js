@@ -3,7 +3,7 @@ import { DISTANCE_UNITS } from './distance.js';
 import { fieldSchemas as fields } from './fieldSchemas.js';
 import { LIMITS } from './limits.js';
 import { DISTANCE_PIECE_KEYS, STANDARD_PIECE_KEYS, TIME_PIECE_KEYS } from './pieces.js';
-import { isTombstone, LOG_TONIGHT_ID, PROFILE_ID, RECORD_TYPES } from './records.js';
+import { isTombstone, LOG_TONIGHT_ID, PROFILE_ID, RECORD_TYPES, TRIAL_NOTICE_ID } from './records.js';
 import { isRowingType, SESSION_TYPES } from './sessions.js';
 import { computeSplitSec } from './split.js';
 
@@ -29,7 +29,6 @@ const profileSchema = createRecordSchema('profile', {
   mainGoalId: defaultToNull(fields.id),
   baseline2kSec: defaultToNull(fields.baseline2kSec),
   distanceUnit: z.enum(DISTANCE_UNITS).default('m'),
-  hasSeenTrialNotice: z.boolean().optional(),
 });
 
 export const intervalSchema = z
@@ -98,6 +97,8 @@ const plannedSessionSchema = createRecordSchema('plannedSession', {
   notes: fields.notes.default(''),
   // "done" is derived from the session that links to this record, so it is never stored.
   status: z.enum(['planned', 'skipped']).default('planned'),
+  // Orders the planned sessions of one day. A copy keeps the value of its original.
+  createdAt: defaultToNull(fields.instant),
 });
 
 function hasGoalSubject({ kind, pieceKey, volumeUnit }) {
@@ -127,12 +128,16 @@ const reminderSchema = createRecordSchema('reminder', {
   error: 'This id does not match the kind of reminder',
 });
 
+// Separate from the profile, so that a dismissal cannot overwrite a profile edit from another phone.
+const dismissedNoticeSchema = createRecordSchema('dismissedNotice', { id: z.literal(TRIAL_NOTICE_ID) });
+
 const liveRecordSchema = z.discriminatedUnion('recordType', [
   profileSchema,
   sessionSchema,
   plannedSessionSchema,
   goalSchema,
   reminderSchema,
+  dismissedNoticeSchema,
 ]);
 
 const tombstoneSchema = z.strictObject({

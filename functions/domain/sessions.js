@@ -44,3 +44,7 @@ export function getTotalRestSec(session) {
 export function getVolumeM(session) {
   return (session.distanceM ?? 0) + (session.restM ?? 0);
 }
+
+export function hasEqualWork(first, second) {
+  return first.durationSec === second.durationSec && first.distanceM === second.distanceM;
+}

@@ -6,7 +6,7 @@ import { convertSplitToWatts, convertWattsToSplit, SPLIT_DISTANCE_M } from './sp
 
 export const RACE_DISTANCE_M = 2000;
 
-const REFERENCE_WINDOW_DAYS = 180;
+export const REFERENCE_WINDOW_DAYS = 180;
 // Paul's law: the split slows by five seconds each time the distance doubles.
 const SPLIT_SEC_PER_DOUBLING = 5;
 // Each iteration cuts the error at least eightfold, so this many converge to well under a metre.
@@ -61,6 +61,12 @@ export function computeTarget(reference, pieceKey) {
     distanceM: Math.round(distanceM),
     durationSec: piece.durationSec ?? roundToTenth((splitSec * distanceM) / SPLIT_DISTANCE_M),
   };
+}
+
+/** The 2k split, by which rowers pace hard repeats of a shorter piece. Null for any other piece. */
+export function computeRepeatSplitSec(reference, pieceKey) {
+  if (computeTarget(reference, pieceKey).distanceM >= RACE_DISTANCE_M) return null;
+  return roundToTenth(predictSplitSec(reference, RACE_DISTANCE_M));
 }
 
 /** The splits to train at in an effort band, from a percentage of 2k watts. Null for the hard band. */

@@ -8,6 +8,7 @@ const RECORD_CHECKS = new Map([
   ['plannedSession', ({ date, plannedRpe }) => typeof date === 'string' && plannedRpe > 0],
   ['goal', ({ kind, targetValue }) => typeof kind === 'string' && targetValue > 0],
   ['reminder', ({ time, weekdays }) => typeof time === 'string' && Array.isArray(weekdays)],
+  ['dismissedNotice', () => true],
 ]);
 
 function hasSessionFields({ type, localDate, notes, durationSec, rpe, intervals }) {

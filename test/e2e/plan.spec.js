@@ -13,6 +13,7 @@ import { expect, test } from './support/fixtures.js';
 import { MONDAY, NEXT_MONDAY, openLogOnMonday } from './support/pastWeek.js';
 import { pickPhoto } from './support/scan.js';
 
+const LAST_SUNDAY = '2026-05-10';
 const INTERVALS_PLAN = buildPlannedSession({
   date: MONDAY,
   title: 'Race pace',
@@ -160,4 +161,54 @@ test('an open Plan advances when the week changes', async ({ page }) => {
   await setClock(page, `${NEXT_MONDAY}T00:00:01Z`);
 
   await expect(getWeekLoad(page)).toContainText('300 planned');
+});
+
+test('a distance outline fills an estimate of the planned minutes', async ({ page }) => {
+  await openPlan(page, []);
+  await getButton(page, 'Plan a session').click();
+  await fillFields(page, { 'Interval outline': '8x500m/3:30r' });
+
+  await expect(getField(page, 'Planned minutes')).toHaveValue('16');
+});
+
+test('the form shows how a title is read when the outline is blank', async ({ page }) => {
+  await openPlan(page, []);
+  await getButton(page, 'Plan a session').click();
+  await fillFields(page, { Title: '4x1k' });
+
+  await expect(getText(page, 'Title read as 4 × 1000 m')).toBeVisible();
+});
+
+test("a day's planned sessions are in the order of their creation", async ({ page }) => {
+  await openPlan(page, [
+    buildPlannedSession({ id: 'z', date: MONDAY, title: 'Morning', createdAt: Date.parse('2026-05-01') }),
+    buildPlannedSession({ id: 'y', date: MONDAY, title: 'Evening', createdAt: Date.parse('2026-05-02') }),
+  ]);
+  await planSession(page, { minutes: '60', rpe: 5 });
+
+  await expect(getDayItems(page)).toContainText(['Morning', 'Evening', 'Erg session']);
+});
+
+test("Home links today's unplanned session of the same type with one tap", async ({ page }) => {
+  await openLogOnMonday(page, { records: [INTERVALS_PLAN, buildSession({ localDate: MONDAY })] });
+  await getButton(page, 'Mark done').click();
+
+  await expect(page.getByTestId('plan-item')).toContainText('Done · 2000 m in 7:20');
+});
+
+test("last week's planned session without a result is shown as missed", async ({ page }) => {
+  await openPlan(page, [buildPlannedSession({ date: LAST_SUNDAY })]);
+
+  await expect(getButton(page, /^Steady state/)).toContainText('Missed');
+});
+
+test("last week's planned session can still be linked to its result", async ({ page }) => {
+  await openPlan(page, [
+    buildPlannedSession({ date: LAST_SUNDAY }),
+    buildSession({ localDate: LAST_SUNDAY }),
+  ]);
+  await getButton(page, /^Steady state/).click();
+  await getButton(page, /Link$/).click();
+
+  await expect(page.getByTestId('plan-item')).toHaveCount(0);
 });

@@ -107,3 +107,18 @@ test('a personal best opens every attempt at its piece', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'First 7:30.0 on 4 May 2026. Best 7:15.0' })).toBeVisible();
   await expect(page.getByTestId('attempt-row')).toContainText(['7:15.0', '7:30.0']);
 });
+
+test('the goal form says when the best already meets the target', async ({ page }) => {
+  await openApp(page, await createRower({ records: SESSIONS }));
+  await getButton(page, 'Set a main goal').click();
+  await fillFields(page, { 'Target time': '7.30' });
+
+  await expect(page.getByText('Your best is 7:15.0, which already meets it.')).toBeVisible();
+});
+
+test('a message replaces the volume charts when no session is recent', async ({ page }) => {
+  await openProgress(page, [buildSession({ localDate: '2025-01-06' })]);
+
+  await expect(getText(page, 'Nothing logged in the last 12 weeks.')).toBeVisible();
+  await expect(getText(page, 'Distance per week')).toHaveCount(0);
+});

@@ -19,6 +19,14 @@ function getRowFields(page, labelPattern) {
   return page.getByRole('textbox', { name: labelPattern });
 }
 
+function drawWorkoutPages() {
+  return Promise.all(
+    listPageStarts(TWO_PAGE_WORKOUT).map((firstRowIndex) =>
+      drawMemoryScreen(TWO_PAGE_WORKOUT, { firstRowIndex }),
+    ),
+  );
+}
+
 test.beforeEach(async ({ page }) => {
   await openApp(page, await createRower({ tier: 'trial' }));
 });
@@ -87,11 +95,7 @@ test('the upload is a small upright JPEG with no metadata', async ({ page }) => 
 });
 
 test('another page completes a long workout, and an edit stays on its interval', async ({ page }) => {
-  const [firstPage, lastPage] = await Promise.all(
-    listPageStarts(TWO_PAGE_WORKOUT).map((firstRowIndex) =>
-      drawMemoryScreen(TWO_PAGE_WORKOUT, { firstRowIndex }),
-    ),
-  );
+  const [firstPage, lastPage] = await drawWorkoutPages();
   await scanPhoto(page, toJpegFile(lastPage));
   await expect(getText(page, '7 of 15 intervals')).toBeVisible();
   await getField(page, 'Interval 7 rate').fill('33');
@@ -107,6 +111,38 @@ test('another page completes a long workout, and an edit stays on its interval',
   await expect(getField(page, 'Interval 15 rate')).toHaveValue('33');
   await expect(getField(page, 'Notes')).toHaveValue('Strong finish');
   await expect(getButton(page, 'Add next page')).toBeHidden();
+});
+
+test('a page that adds no rows says so', async ({ page }) => {
+  const [firstPage] = await drawWorkoutPages();
+  await scanPhoto(page, toJpegFile(firstPage));
+  await getButton(page, 'Add next page').click();
+  await pickPhoto(page, toJpegFile(firstPage));
+
+  await expect(page.getByText('That photo added no new rows.')).toBeVisible();
+});
+
+test('after a restart, Home leads back to every page of an unsaved scan', async ({ page }) => {
+  const [firstPage, lastPage] = await drawWorkoutPages();
+  await scanPhoto(page, toJpegFile(firstPage));
+  await getButton(page, 'Add next page').click();
+  await pickPhoto(page, toJpegFile(lastPage));
+  await getField(page, 'Interval 15 time').waitFor();
+  await page.reload();
+  await getButton(page, 'Check scan').click();
+  await getButton(page, 'Review result').click();
+
+  await expect(getRowFields(page, /^Interval \d+ time$/)).toHaveCount(15);
+});
+
+test('a second scan of a saved result warns of the duplicate', async ({ page }) => {
+  await setClock(page, SAMPLE_PHOTO_EVENING);
+  await scanPhoto(page);
+  await saveSession(page);
+  await getButton(page, 'Back').click();
+  await scanPhoto(page);
+
+  await expect(getText(page, 'Already in your log')).toBeVisible();
 });
 
 test('a camera photo of something else gives "Couldn\'t read the screen" and a blank form', async ({

@@ -1,5 +1,5 @@
 import { buildSession } from '../support/records.js';
-import { createRower, getButton, getText, logSession, openApp, signIn } from './support/app.js';
+import { createRower, fillFields, getButton, getText, logSession, openApp, signIn } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Goes offline, logs a gym session, and opens Settings. */
@@ -8,6 +8,18 @@ async function logSessionOffline(page) {
   await logSession(page, { type: 'Gym', fields: { Time: '45:00' }, rpe: 6 });
   await getButton(page, 'Back').click();
   await getButton(page, 'Settings').click();
+}
+
+/** Sets a main goal on a second device, and waits until it has synced. */
+async function setMainGoalElsewhere(browser, login) {
+  const page = await browser.newPage();
+  await openApp(page, login);
+  await getButton(page, 'Set a main goal').click();
+  await fillFields(page, { 'Target time': '7.00' });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Settings').click();
+  await getText(page, 'Up to date').waitFor();
+  await page.close();
 }
 
 test('acceptance 10: a gym session logged offline appears on a second device after reconnecting', async ({
@@ -58,4 +70,26 @@ test('a damaged stored session is reported on Home and restored from the server'
   await expect(page.getByTestId('session-card')).toHaveCount(2);
   await getButton(page, 'Dismiss').click();
   await expect(getText(page, '1 damaged entry set aside')).toHaveCount(0);
+});
+
+test("dismissing the trial notice keeps another device's change to the profile", async ({
+  page,
+  browser,
+}) => {
+  const login = await createRower({ tier: 'free' });
+  await openApp(page, login);
+  await setMainGoalElsewhere(browser, login);
+  await getButton(page, 'Got it').click();
+
+  await expect(getButton(page, /^2000 m in 7:00/)).toBeVisible();
+});
+
+test("opening Settings fetches another device's change to the profile", async ({ page, browser }) => {
+  const login = await createRower();
+  await openApp(page, login);
+  await setMainGoalElsewhere(browser, login);
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^2000 m in 7:00/)).toBeVisible();
 });

@@ -19,8 +19,22 @@ test('an easy planned erg session shows its training range and all-out target', 
 
   const day = page.getByTestId(`plan-day-${MONDAY}`);
   await expect(day).toContainText('Train at 2:07.0–2:14.3');
-  await expect(day).toContainText('All-out 6000 m pace 1:57.9');
+  await day.getByTestId('plan-item').click();
+  await expect(page.getByTestId('target-card')).toContainText('All-out target for 6000 m1:57.9');
 });
+
+for (const [intervalOutline, expectedText] of [
+  ['8x500m/3:30r', 'Your 2k pace 1:50.0'],
+  ['500m', 'All-out 500 m pace 1:40.0'],
+  ['2x6k', 'All-out 6000 m pace 1:57.9'],
+]) {
+  test(`a hard planned ${intervalOutline} shows "${expectedText}"`, async ({ page }) => {
+    const plannedSession = buildPlannedSession({ date: MONDAY, intervalOutline, plannedRpe: 9 });
+    await openLogOnMonday(page, { records: [BEST_2K, plannedSession] });
+
+    await expect(page.getByTestId('plan-item')).toContainText(expectedText);
+  });
+}
 
 test('without an erg result, targets come from the baseline 2k', async ({ page }) => {
   const profile = buildProfile({ baseline2kSec: 480 });
@@ -34,6 +48,7 @@ test('without a result or a baseline, Home asks for an erg piece', async ({ page
   await openApp(page, await createRower({ tier: 'pro' }));
 
   await expect(getText(page, 'Log an erg piece to get targets.')).toBeVisible();
+  await expect(getText(page, 'Only the last 180 days count.')).toBeVisible();
 });
 
 test('a free account gets a link to Pro instead of targets', async ({ page }) => {

@@ -65,3 +65,10 @@ test('a fifth page is refused with the limit', async () => {
   const client = await scanFirstPage();
   await assert.rejects(client.scan({ scanId, page: 5 }), /at most 4 pages/);
 });
+
+test('cancelling a finished scan returns the rows and images of all its pages', async () => {
+  const client = await scanFirstPage();
+  await client.scan({ scanId, page: 2 });
+  const { parsed, imageRefs } = await client.cancel(scanId);
+  assert.deepEqual([parsed.intervals.length, imageRefs.length], [15, 2]);
+});

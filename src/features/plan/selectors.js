@@ -1,4 +1,11 @@
-import { addWeeks, buildPlanWeeks, getWeekStart, linkPlannedSessions } from '@bowball/domain';
+import {
+  addWeeks,
+  buildPlanWeeks,
+  getFirstPlanDate,
+  getWeekStart,
+  linkPlannedSessions,
+  listWeekDates,
+} from '@bowball/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectPlannedSessions, selectSessions } from '#shared/state';
 
@@ -16,9 +23,23 @@ export function selectTodayPlanItems(state, today) {
   return currentWeek.days.find((day) => day.date === today).items;
 }
 
-/** This week's logged sessions that no planned session accounts for, newest first. */
-export const selectUnplannedSessions = createSelector([selectPlanWeeks], ([currentWeek]) =>
-  currentWeek.days.flatMap((day) => day.unplannedSessions).reverse(),
+/** The logged sessions since `getFirstPlanDate` that no planned session accounts for, newest first. */
+export const selectUnplannedSessions = createSelector(
+  [selectPlanItems, selectSessions, (state, today) => today],
+  (planItems, sessions, today) => {
+    const firstDate = getFirstPlanDate(today);
+    const linkedSessions = new Set(planItems.map((item) => item.loggedSession));
+    return sessions.filter((session) => session.localDate >= firstDate && !linkedSessions.has(session));
+  },
+);
+
+/** Last week's plan items that are neither done nor skipped, earliest first. */
+export const selectOverduePlanItems = createSelector(
+  [selectPlanItems, (state, today) => today],
+  (planItems, today) => {
+    const dates = listWeekDates(getFirstPlanDate(today));
+    return planItems.filter((item) => item.status === 'planned' && dates.includes(item.plannedSession.date));
+  },
 );
 
 /** The plan items dated after the last week of `selectPlanWeeks`, earliest first. */

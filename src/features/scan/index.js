@@ -1,3 +1,4 @@
+export { UnsavedScanBanner } from './components/UnsavedScanBanner.jsx';
 export { usePendingPhoto } from './hooks/usePendingPhoto.js';
 export { useScanAllowanceLabel } from './hooks/useScanAllowance.js';
 export { useStartScan } from './hooks/useStartScan.js';

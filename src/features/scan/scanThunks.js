@@ -39,12 +39,14 @@ export function cancelPendingScan() {
     const request = selectPendingScan(getState());
     if (!request) return null;
 
-    const { scanId, imageRef } = request;
+    const { scanId } = request;
     // After a failed call the scan stays pending, and the next visit to Scan cancels it again.
     const reply = await dispatch(callServer('cancelScan', { scanId })).catch(() => null);
     if (!reply) return null;
     if (reply.status !== 'parsed') await dispatch(clearPendingScan(scanId));
-    return reply.status === 'cancelled' ? null : { scanId, imageRefs: [imageRef], result: toResult(reply) };
+    return reply.status === 'cancelled'
+      ? null
+      : { scanId, imageRefs: reply.imageRefs, result: toResult(reply) };
   };
 }
 

@@ -56,8 +56,8 @@ function createListSelector(recordType, compareRecords) {
 }
 
 // The id breaks ties, so every phone shows the same order.
-function createComparator(fieldName) {
-  const getSortKey = (record) => `${record[fieldName]} ${record.id}`;
+function createComparator(...fieldNames) {
+  const getSortKey = (record) => [...fieldNames, 'id'].map((fieldName) => record[fieldName]).join(' ');
   return (first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1);
 }
 
@@ -65,7 +65,10 @@ function createComparator(fieldName) {
 export const selectSessions = createListSelector('session', (first, second) =>
   compareSessions(second, first),
 );
-export const selectPlannedSessions = createListSelector('plannedSession', createComparator('date'));
+export const selectPlannedSessions = createListSelector(
+  'plannedSession',
+  createComparator('date', 'createdAt'),
+);
 export const selectGoals = createListSelector('goal', createComparator('createdOn'));
 export const selectReminders = createListSelector('reminder', createComparator('time'));
 

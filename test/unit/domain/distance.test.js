@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { formatDistance, parseDistance } from '@bowball/domain';
-import fc from 'fast-check';
+import { formatDistance, parseDistance, roundTotalMetres } from '@bowball/domain';
+import * as fc from 'fast-check';
 
 describe('parseDistance', () => {
   for (const text of ['2000', '2,000', '2 000', '2\u202f000', '2.000', '2000m', '2000.0', '2k', '2,0 KM']) {
@@ -49,5 +49,15 @@ describe('formatDistance', () => {
       assert.equal(parseDistance(formatDistance(metres, unit)).value, metres);
     });
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('roundTotalMetres', () => {
+  test('keeps one decimal of a total in kilometres', () => {
+    assert.equal(roundTotalMetres(62_835, 'km'), 62_800);
+  });
+
+  test('keeps a total in metres exact', () => {
+    assert.equal(roundTotalMetres(62_835, 'm'), 62_835);
   });
 });

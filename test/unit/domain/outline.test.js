@@ -29,6 +29,7 @@ const NOTATIONS = [
       '500x8 3.30r',
       '8x500m @ 1:45 / 3:30r',
       '8x500m @2k-3, 3:30 rest',
+      '8x500m 2k pace, 3:30 rest',
       '8x(500m/3:30r)',
     ],
   },
@@ -77,7 +78,13 @@ for (const text of ['30r20', '30R20', "30' r20", "30'@20", '30 min @ 20spm', '30
   });
 }
 
-for (const text of ['2x6k r18 / 90s rest', '2x6k r18/90r', '2x6k/1:30r r18', '2x6k 1:30r 18spm']) {
+for (const text of [
+  '2x6k r18 / 90s rest',
+  '2x6k r18/90r',
+  '2x6k r18, 90 rest',
+  '2x6k/1:30r r18',
+  '2x6k 1:30r 18spm',
+]) {
   test(`${text} has both a rate and a rest`, () => {
     assert.deepEqual(parseOutline(text, 'erg'), { intervals: buildDistances([6000, 6000], 90), rateSpm: 18 });
   });
@@ -92,6 +99,21 @@ test('a unit after r makes the number a rest', () => {
 
 test('a range of rates fills no rate', () => {
   assert.equal(parseOutline("60' r18-22", 'erg').rateSpm, null);
+});
+
+for (const text of ["3x10' @22,24,26", "3x10' r22, 24, 26", "3x10' @ 22,24,26 spm"]) {
+  test(`${text} lists rates, not pieces`, () => {
+    assert.deepEqual(parseOutline(text, 'erg'), { intervals: buildTimes([600, 600, 600]), rateSpm: null });
+  });
+}
+
+test('a rest after a rate and a comma is not a second rate', () => {
+  const expected = { intervals: buildTimes([600, 600], 30), rateSpm: 20 };
+  assert.deepEqual(parseOutline("2x10' r20, 30s rest", 'erg'), expected);
+});
+
+test('with a rest, 2x on the water is a count and not a boat class', () => {
+  assert.deepEqual(parseOutline("2x 4k / 3'r", 'water').intervals, buildDistances([4000, 4000], 180));
 });
 
 const OTHER_TEXTS = [
@@ -110,6 +132,10 @@ const OTHER_TEXTS = [
   '8+',
   '4-',
   '4x-',
+  '2x 16k',
+  '10x30/30',
+  '8x20/10',
+  '2k pace intervals',
 ];
 
 for (const text of OTHER_TEXTS) {

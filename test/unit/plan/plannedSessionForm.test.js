@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  plannedSessionFormSchema,
+  createPlannedSessionFormSchema,
   toPlannedSessionFormValues,
 } from '../../../src/features/plan/utils/plannedSessionForm.js';
 import { buildPlannedSession } from '../../support/records.js';
 
+const MINIMUM_DATE = '2026-05-04';
+
 function editPlannedSession(savedFields, editedValues) {
-  return plannedSessionFormSchema.parse({
+  return createPlannedSessionFormSchema(MINIMUM_DATE).parse({
     ...toPlannedSessionFormValues(buildPlannedSession(savedFields)),
     ...editedValues,
   });
@@ -36,4 +38,8 @@ test('text that is not an outline is kept', () => {
     editPlannedSession({}, { intervalOutline: 'Starts, then 10 hard' }).intervalOutline,
     'Starts, then 10 hard',
   );
+});
+
+test('a date before the first one that Plan shows is refused', () => {
+  assert.throws(() => editPlannedSession({}, { date: '2026-05-03' }), /from last week onwards/);
 });

@@ -23,3 +23,7 @@ test('weeks without sessions have no average', () => {
 test('the spoken description gives the value of every week', () => {
   assert.equal(buildChart([10_000, 6000]).description, 'Week of 4 May: 10 km. Week of 11 May: 6 km');
 });
+
+test('a total in kilometres has one decimal', () => {
+  assert.equal(buildChart([63_335]).summary, '63.3 km this week');
+});

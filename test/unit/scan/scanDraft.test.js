@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@bowball/domain';
-import { createScanDraft, describeMissingRows } from '../../../src/features/scan/utils/scanDraft.js';
+import {
+  createScanDraft,
+  describeMissingRows,
+  findRepeatedSession,
+} from '../../../src/features/scan/utils/scanDraft.js';
+import { buildSession } from '../../support/records.js';
 import { buildScanResult, SAMPLE_SCAN_RESULT } from '../../support/scanResults.js';
 
 const TODAY = SAMPLE_SCAN_RESULT.parsed.date;
@@ -89,4 +94,17 @@ test('rows that do not add up are reported when the total is unknown', () => {
 
 test('a complete table has no missing rows', () => {
   assert.equal(describeMissingRows(SAMPLE_SCAN_RESULT), null);
+});
+
+test('an equal result on another day is not a repeat', () => {
+  const sessions = [buildSession({ localDate: addDays(TODAY, -1) })];
+  assert.equal(findRepeatedSession(convertResult(SAMPLE_SCAN_RESULT), sessions), undefined);
+});
+
+test('with an uncertain date, an equal result on another day is a repeat', () => {
+  const session = buildSession({ localDate: addDays(TODAY, -1) });
+  assert.equal(
+    findRepeatedSession(convertResult(buildScanResult({ date: '2019-01-01' })), [session]),
+    session,
+  );
 });

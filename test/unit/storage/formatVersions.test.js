@@ -40,7 +40,7 @@ test('every record of format version 1 is still valid', async () => {
   const records = Object.values((await openVersion1Phone()).select(selectRecordsById));
   assert.deepEqual(
     records.map((record) => parseRecord(record).error),
-    Array(7).fill(undefined),
+    Array(8).fill(undefined),
   );
 });
 

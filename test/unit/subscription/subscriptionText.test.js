@@ -28,3 +28,11 @@ test('the yearly saving is rounded down', () => {
 test('a yearly offer that is not cheaper claims no saving', () => {
   assert.equal(describeSaving({ period: 'yearly', price: 49.99 }, [MONTHLY_OFFER]), null);
 });
+
+test('an expired subscription states its end date', () => {
+  const entitlement = { period: 'monthly', expiresAt: Date.parse('2026-06-01T12:00') };
+  assert.match(
+    describeSubscription({ trialEndsAt: 0, entitlement }, NOW).message,
+    /^Pro ended on 1 Jun 2026/,
+  );
+});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
-import { compareSessions, LOG_TONIGHT_ID, PROFILE_ID } from '@bowball/domain';
+import { compareSessions, LOG_TONIGHT_ID, PROFILE_ID, TRIAL_NOTICE_ID } from '@bowball/domain';
 import { formatBackup } from '../../../src/features/transfer/utils/formats/backup.js';
 import { formatSessionsCsv } from '../../../src/features/transfer/utils/formats/sessionsCsv.js';
 import {
@@ -84,4 +84,10 @@ test('a tier added to a backup is not restored, and blocks no other record', asy
   const backup = { format: 'bowball-backup', version: 1, tier: 'pro', records: [...tierRecords, session] };
   const { records, skipped } = await importTexts([JSON.stringify(backup)]);
   assert.deepEqual([listFields(records, 'id'), listFields(skipped, 'row')], [[session.id], [1, 2]]);
+});
+
+test('a backup omits a dismissed notice', async () => {
+  const dismissal = buildRecord('dismissedNotice', { id: TRIAL_NOTICE_ID });
+  const text = await formatBackup([dismissal], { exportedOn: '2026-06-01' });
+  assert.deepEqual(JSON.parse(text).records, []);
 });

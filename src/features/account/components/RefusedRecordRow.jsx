@@ -10,6 +10,7 @@ const EDITORS_BY_RECORD_TYPE = {
   plannedSession: { label: 'Planned session', routeName: 'PlannedSessionEdit', idParam: 'plannedSessionId' },
   goal: { label: 'Goal', routeName: 'GoalEdit', idParam: 'goalId' },
   reminder: { label: 'Reminder', routeName: 'ReminderEdit', idParam: 'reminderId' },
+  dismissedNotice: { label: 'Dismissed notice' },
 };
 
 /** A record that the server refused, with the reason. Pressing it opens the record's form. */
@@ -24,7 +25,7 @@ export function RefusedRecordRow({ record, reason }) {
       color={colors.warning}
       title={joinDetails(label, describeRecord(record))}
       subtitle={`Refused: ${reason}`}
-      onPress={isTombstone(record) ? undefined : openEditor}
+      onPress={isTombstone(record) || !routeName ? undefined : openEditor}
     />
   );
 }

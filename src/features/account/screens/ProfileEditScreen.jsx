@@ -15,7 +15,7 @@ export function ProfileEditScreen() {
   });
 
   return (
-    <FormScreen title="Edit profile" editForm={editForm}>
+    <FormScreen title="Edit Profile" editForm={editForm}>
       <ProfileFields />
     </FormScreen>
   );

@@ -1,4 +1,10 @@
-import { filterSessionsByWeek, formatDistanceParts, getWeekStart, sumVolume } from '@bowball/domain';
+import {
+  filterSessionsByWeek,
+  formatDistanceParts,
+  getWeekStart,
+  roundTotalMetres,
+  sumVolume,
+} from '@bowball/domain';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,7 +24,7 @@ export function WeekSummaryCard({ sessions }) {
         {joinDetails('This week', formatCount(volume.sessionCount, 'session'))}
       </AppText>
       <View style={[layout.wrap, styles.figures]}>
-        <Figure {...formatDistanceParts(volume.metres, distanceUnit)} />
+        <Figure {...formatDistanceParts(roundTotalMetres(volume.metres, distanceUnit), distanceUnit)} />
         <Figure value={volume.minutes} unit="min" />
         <Figure value={Math.round(volume.load)} unit="load" />
       </View>

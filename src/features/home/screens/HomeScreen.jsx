@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { StorageProblemBanner } from '#features/account';
 import { TodayPlanSection } from '#features/plan';
 import { MainGoalCard } from '#features/progress';
+import { UnsavedScanBanner } from '#features/scan';
 import { SessionCard } from '#features/sessions';
 import { TrialEndedNotice } from '#features/subscription';
 import { TargetSplitsCard } from '#features/targets';
@@ -25,6 +26,7 @@ export function HomeScreen({ navigation }) {
     >
       <StorageProblemBanner />
       <TrialEndedNotice />
+      <UnsavedScanBanner />
       {hasSessions ? (
         <LogButtons />
       ) : (

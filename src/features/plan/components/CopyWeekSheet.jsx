@@ -4,14 +4,14 @@ import { AppText, Banner, ListCard, ListRow, Sheet } from '#shared/components';
 import { SAVE_FAILED_MESSAGE } from '#shared/copy';
 import { selectPlannedSessions } from '#shared/state';
 import { formatCount, formatWeek, formatWeekRange } from '#shared/utils';
-import { useSheetSave } from '../hooks/useSheetSave.js';
+import { usePlanSave } from '../hooks/usePlanSave.js';
 
 // Weeks from the destination, most likely first. Four back repeats the previous training block.
 const SOURCE_WEEK_OFFSETS = [-1, -2, -3, -4, 1, 2, 3];
 
 export function CopyWeekSheet({ destinationWeekStart, today, onClose }) {
   const plannedSessions = useSelector(selectPlannedSessions);
-  const saving = useSheetSave(onClose);
+  const saving = usePlanSave(onClose);
   const plannedWeekStarts = new Set(plannedSessions.map(({ date }) => getWeekStart(date)));
   const nearbyWeekStarts = SOURCE_WEEK_OFFSETS.map((offset) => addWeeks(destinationWeekStart, offset));
   const sourceWeekStarts = nearbyWeekStarts.filter((weekStart) => plannedWeekStarts.has(weekStart));

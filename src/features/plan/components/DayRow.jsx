@@ -7,9 +7,10 @@ import { formatDate } from '#shared/utils';
 import { PlanItemCard } from './PlanItemCard.jsx';
 
 /** A day's planned and unplanned sessions, under a heading that adds another. */
-export function DayRow({ day, isToday }) {
+export function DayRow({ day, today }) {
   const navigation = useNavigation();
   const { date, items, unplannedSessions } = day;
+  const isToday = date === today;
   const isRestDay = items.length === 0 && day.doneLoad === 0;
 
   return (
@@ -29,7 +30,7 @@ export function DayRow({ day, isToday }) {
       </Touchable>
       <View style={layout.stack}>
         {items.map((item) => (
-          <PlanItemCard key={item.plannedSession.id} item={item} />
+          <PlanItemCard key={item.plannedSession.id} item={item} today={today} />
         ))}
         {unplannedSessions.map((session) => (
           <SessionCard key={session.id} session={session} />

@@ -1,23 +1,20 @@
-import { parseOutline, SECONDS_PER_MINUTE, sumIntervalWork } from '@bowball/domain';
+import { estimatePlannedMin, parseOutline, parsePlannedOutline } from '@bowball/domain';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { TextField } from '#shared/components';
 import { selectDistanceUnit } from '#shared/state';
 import { describeOutline } from '../utils/planFormat.js';
 
-/** The interval outline, with its interpretation below. A timed outline fills the planned minutes. */
+/** The interval outline, with its interpretation below. It fills the planned minutes. */
 export function OutlineField() {
   const { formState, getFieldState, getValues, setValue } = useFormContext();
   const distanceUnit = useSelector(selectDistanceUnit);
-  const [outlineText, type] = useWatch({ name: ['intervalOutline', 'type'] });
+  const [intervalOutline, title, type] = useWatch({ name: ['intervalOutline', 'title', 'type'] });
 
   function fillPlannedMinutes() {
     if (getFieldState('plannedMin').isTouched) return;
     const outline = parseOutline(getValues('intervalOutline'), type);
-    const { durationSec } = sumIntervalWork(outline?.intervals ?? []);
-    const minutesText = durationSec
-      ? String(Math.ceil(durationSec / SECONDS_PER_MINUTE))
-      : formState.defaultValues.plannedMin;
+    const minutesText = outline ? String(estimatePlannedMin(outline)) : formState.defaultValues.plannedMin;
     setValue('plannedMin', minutesText, { shouldValidate: minutesText !== '' });
   }
 
@@ -26,7 +23,7 @@ export function OutlineField() {
       name="intervalOutline"
       label="Interval outline"
       placeholder="Optional"
-      hint={getHint(outlineText, type, distanceUnit)}
+      hint={getHint({ intervalOutline, title, type }, distanceUnit)}
       autoCapitalize="none"
       autoCorrect={false}
       onEdit={fillPlannedMinutes}
@@ -34,10 +31,11 @@ export function OutlineField() {
   );
 }
 
-function getHint(outlineText, type, distanceUnit) {
-  if (outlineText.trim() === '') return "As you would write it: 8x500m/3:30r, 3x20'/2'r, 30r20 or 6k";
-  const outline = parseOutline(outlineText, type);
-  return outline
-    ? `Read as ${describeOutline(outline, distanceUnit)}`
+function getHint(values, distanceUnit) {
+  const isBlank = values.intervalOutline.trim() === '';
+  const outline = parsePlannedOutline(values);
+  if (outline) return `${isBlank ? 'Title read' : 'Read'} as ${describeOutline(outline, distanceUnit)}`;
+  return isBlank
+    ? "As you would write it: 8x500m/3:30r, 3x20'/2'r, 30r20 or 6k"
     : 'Kept as written. It will not fill in any intervals.';
 }

@@ -2,54 +2,41 @@ import { getEffortBand } from '@bowball/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { TargetSummary } from '#features/targets';
-import { AppText, Card, Icon } from '#shared/components';
-import { selectDistanceUnit } from '#shared/state';
-import { colors, effortColors, layout, spacing, surfaces } from '#shared/theme';
-import { joinDetails } from '#shared/utils';
-import { describePlannedSession, describeResult, getTargetSubject } from '../utils/planFormat.js';
+import { Card, Icon, Touchable } from '#shared/components';
+import { colors, effortColors, spacing, surfaces } from '#shared/theme';
+import { selectUnplannedSessions } from '../selectors.js';
 import { PlanItemSheet } from './PlanItemSheet.jsx';
+import { PlanItemSummary } from './PlanItemSummary.jsx';
+import { SessionLinkOffer } from './SessionLinkOffer.jsx';
 
 /** A planned session in the colour of its effort. Pressing it opens its actions. */
-export function PlanItemCard({ item, dateLabel }) {
+export function PlanItemCard({ item, today, dateLabel }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const distanceUnit = useSelector(selectDistanceUnit);
-  const { plannedSession, loggedSession, status } = item;
-  const { title, type, plannedRpe, intervalOutline } = plannedSession;
-  const isPending = status === 'planned';
+  const unplannedSessions = useSelector((state) => selectUnplannedSessions(state, today));
+  const { date, type, plannedRpe } = item.plannedSession;
+  const isOpen = item.status === 'planned';
+  const linkableSessions = isOpen
+    ? unplannedSessions.filter((session) => session.localDate === date && session.type === type)
+    : [];
+  const isMissed = isOpen && date < today && linkableSessions.length === 0;
+  const isPending = isOpen && !isMissed;
   const effortColor = effortColors[getEffortBand(plannedRpe)];
-  const targetSubject = isPending && getTargetSubject(plannedSession);
 
   return (
     <>
-      <Card
-        testID="plan-item"
-        tintColor={isPending && effortColor}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.card}
-      >
-        <View style={[surfaces.disc, { backgroundColor: isPending ? effortColor : colors.selected }]}>
-          <Icon name={loggedSession ? 'check' : type} color={isPending ? colors.inverseText : effortColor} />
-        </View>
-        <View style={layout.fill}>
-          <AppText variant="strong" numberOfLines={2} style={status === 'skipped' && styles.skippedTitle}>
-            {title}
-          </AppText>
-          <AppText variant="footnote">
-            {joinDetails(dateLabel, describePlannedSession(plannedSession))}
-          </AppText>
-          {isPending && intervalOutline !== '' && intervalOutline !== title && (
-            <AppText variant="footnote" color={colors.text} numberOfLines={2}>
-              {intervalOutline}
-            </AppText>
-          )}
-          {targetSubject && <TargetSummary {...targetSubject} />}
-          {!isPending && (
-            <AppText variant="footnote" color={colors.text}>
-              {loggedSession ? `Done · ${describeResult(loggedSession, distanceUnit)}` : 'Skipped'}
-            </AppText>
-          )}
-        </View>
+      <Card tintColor={isPending && effortColor} style={styles.card}>
+        <Touchable testID="plan-item" onPress={() => setIsSheetOpen(true)} style={styles.row}>
+          <View style={[surfaces.disc, { backgroundColor: isPending ? effortColor : colors.selected }]}>
+            <Icon
+              name={item.loggedSession ? 'check' : type}
+              color={isPending ? colors.inverseText : effortColor}
+            />
+          </View>
+          <PlanItemSummary item={item} status={isMissed ? 'missed' : item.status} dateLabel={dateLabel} />
+        </Touchable>
+        {linkableSessions.map((session) => (
+          <SessionLinkOffer key={session.id} session={session} plannedSession={item.plannedSession} />
+        ))}
       </Card>
       {isSheetOpen && <PlanItemSheet item={item} onClose={() => setIsSheetOpen(false)} />}
     </>
@@ -57,6 +44,6 @@ export function PlanItemCard({ item, dateLabel }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xs },
-  skippedTitle: { color: colors.supportingText, textDecorationLine: 'line-through' },
+  card: { gap: 0, padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xs, padding: spacing.md },
 });

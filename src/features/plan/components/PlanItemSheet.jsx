@@ -7,7 +7,7 @@ import { SAVE_FAILED_MESSAGE } from '#shared/copy';
 import { useToday } from '#shared/hooks';
 import { layout } from '#shared/theme';
 import { formatDay, joinDetails } from '#shared/utils';
-import { useSheetSave } from '../hooks/useSheetSave.js';
+import { usePlanSave } from '../hooks/usePlanSave.js';
 import { describePlannedSession, getTargetSubject } from '../utils/planFormat.js';
 import { MoveDatePicker } from './MoveDatePicker.jsx';
 import { PlanItemActions } from './PlanItemActions.jsx';
@@ -17,7 +17,7 @@ import { SessionLinkList } from './SessionLinkList.jsx';
 export function PlanItemSheet({ item, onClose }) {
   const today = useToday();
   const [isMoving, setIsMoving] = useState(false);
-  const saving = useSheetSave(onClose);
+  const saving = usePlanSave(onClose);
   const { plannedSession, loggedSession } = item;
   const { title, date, intervalOutline, notes } = plannedSession;
   const targetSubject = !loggedSession && getTargetSubject(plannedSession);

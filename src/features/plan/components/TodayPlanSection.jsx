@@ -13,7 +13,7 @@ export function TodayPlanSection() {
   return (
     <Section title="Today">
       {items.map((item) => (
-        <PlanItemCard key={item.plannedSession.id} item={item} />
+        <PlanItemCard key={item.plannedSession.id} item={item} today={today} />
       ))}
       {items.length === 0 && (
         <ListCard>

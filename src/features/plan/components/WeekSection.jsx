@@ -17,7 +17,7 @@ export const WeekSection = memo(function WeekSection({ week, today }) {
       >
         <DailyLoadCard week={week} today={today} />
         {week.days.map((day) => (
-          <DayRow key={day.date} day={day} isToday={day.date === today} />
+          <DayRow key={day.date} day={day} today={today} />
         ))}
       </Section>
       {isCopySheetOpen && (

@@ -2,15 +2,17 @@ import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, IconButton, TabScreen } from '#shared/components';
 import { useToday } from '#shared/hooks';
-import { LaterSection } from '../components/LaterSection.jsx';
+import { DatedItemsSection } from '../components/DatedItemsSection.jsx';
 import { WeeklyLoadCard } from '../components/WeeklyLoadCard.jsx';
 import { WeekSection } from '../components/WeekSection.jsx';
-import { selectPlanWeeks } from '../selectors.js';
+import { selectLaterPlanItems, selectOverduePlanItems, selectPlanWeeks } from '../selectors.js';
 import { hasLoad } from '../utils/loadChart.js';
 
 export function PlanScreen({ navigation }) {
   const today = useToday();
   const weeks = useSelector((state) => selectPlanWeeks(state, today));
+  const overdueItems = useSelector((state) => selectOverduePlanItems(state, today));
+  const laterItems = useSelector((state) => selectLaterPlanItems(state, today));
   // Deferred, so that the weeks off screen delay neither opening the tab nor a save on another screen.
   const deferredWeeks = useDeferredValue(weeks, weeks.slice(0, 1));
   const openEditor = () => navigation.navigate('PlannedSessionEdit');
@@ -31,10 +33,11 @@ export function PlanScreen({ navigation }) {
           <Button label="Add a session" isCompact onPress={openEditor} />
         </EmptyState>
       )}
+      <DatedItemsSection title="Left from last week" items={overdueItems} today={today} />
       {deferredWeeks.map((week) => (
         <WeekSection key={week.weekStart} week={week} today={today} />
       ))}
-      <LaterSection today={today} />
+      <DatedItemsSection title="Later" items={laterItems} today={today} />
     </TabScreen>
   );
 }

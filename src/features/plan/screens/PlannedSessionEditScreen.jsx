@@ -1,4 +1,4 @@
-import { LIMITS } from '@bowball/domain';
+import { getFirstPlanDate, LIMITS } from '@bowball/domain';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   ChoiceField,
@@ -11,10 +11,11 @@ import {
 } from '#shared/components';
 import { SESSION_TYPE_LABELS } from '#shared/copy';
 import { useEditForm, useToday } from '#shared/hooks';
+import { useServices } from '#shared/services';
 import { saveRecord, selectRecordById } from '#shared/state';
 import { toOptions } from '#shared/utils';
 import { OutlineField } from '../components/OutlineField.jsx';
-import { plannedSessionFormSchema, toPlannedSessionFormValues } from '../utils/plannedSessionForm.js';
+import { createPlannedSessionFormSchema, toPlannedSessionFormValues } from '../utils/plannedSessionForm.js';
 
 const TYPE_OPTIONS = toOptions(SESSION_TYPE_LABELS);
 const DELETE_PROMPT = {
@@ -24,20 +25,25 @@ const DELETE_PROMPT = {
 
 export function PlannedSessionEditScreen({ route }) {
   const dispatch = useDispatch();
+  const { clock } = useServices();
   const today = useToday();
+  const minimumDate = getFirstPlanDate(today);
   const { plannedSessionId, date = today } = route.params ?? {};
   const savedRecord = useSelector((state) => selectRecordById(state, plannedSessionId));
 
   const editForm = useEditForm({
-    schema: plannedSessionFormSchema,
+    schema: createPlannedSessionFormSchema(minimumDate),
     defaultValues: toPlannedSessionFormValues(savedRecord ?? { date }),
-    onSave: (values) => dispatch(saveRecord({ recordType: 'plannedSession', ...savedRecord, ...values })),
+    onSave: (values) =>
+      dispatch(
+        saveRecord({ recordType: 'plannedSession', createdAt: clock.now(), ...savedRecord, ...values }),
+      ),
   });
 
   return (
-    <FormScreen title={plannedSessionId ? 'Edit planned session' : 'Plan a session'} editForm={editForm}>
+    <FormScreen title={plannedSessionId ? 'Edit Planned Session' : 'Plan a Session'} editForm={editForm}>
       <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
-      <DateTimeField name="date" label="Date" mode="date" />
+      <DateTimeField name="date" label="Date" mode="date" minimumDate={minimumDate} />
       <TextField name="title" label="Title" placeholder="Optional" maxLength={LIMITS.titleLength} />
       <OutlineField />
       <NumberField

@@ -4,6 +4,7 @@ import {
   formatShortDuration,
   getEffortBand,
   getPlannedPieceKey,
+  parsePlannedOutline,
   RACE_DISTANCE_M,
   toPieceKey,
 } from '@bowball/domain';
@@ -37,11 +38,12 @@ export function describeOutline({ intervals, rateSpm }, distanceUnit) {
   );
 }
 
-/** The `{ pieceKey, effortBand }` that a planned session's targets are for, or null if it has none. */
+/** The `{ pieceKey, effortBand, hasHardRepeats }` of a planned session's targets, or null without any. */
 export function getTargetSubject(plannedSession) {
   if (plannedSession.type !== 'erg') return null;
   const effortBand = getEffortBand(plannedSession.plannedRpe);
   // Hard work has no training range, and without a named piece rowers pace it from their 2k.
   const defaultPieceKey = effortBand === 'hard' ? toPieceKey({ distanceM: RACE_DISTANCE_M }) : null;
-  return { pieceKey: getPlannedPieceKey(plannedSession) ?? defaultPieceKey, effortBand };
+  const hasHardRepeats = effortBand === 'hard' && parsePlannedOutline(plannedSession)?.intervals.length > 1;
+  return { pieceKey: getPlannedPieceKey(plannedSession) ?? defaultPieceKey, effortBand, hasHardRepeats };
 }

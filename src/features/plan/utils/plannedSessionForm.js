@@ -3,19 +3,25 @@ import { z } from 'zod';
 import { SESSION_TYPE_LABELS } from '#shared/copy';
 import { createIntegerTextSchema } from '#shared/utils';
 
-export const plannedSessionFormSchema = z
-  .object({
-    date: fieldSchemas.localDate,
-    type: z.enum(SESSION_TYPES),
-    title: fieldSchemas.title.trim(),
-    intervalOutline: fieldSchemas.shortText.trim(),
-    plannedMin: createIntegerTextSchema(fieldSchemas.plannedMin, {
-      requiredMessage: 'Enter the planned minutes',
-    }),
-    plannedRpe: fieldSchemas.rpe,
-    notes: fieldSchemas.notes,
-  })
-  .transform((values) => ({ ...values, title: values.title || getDefaultTitle(values) }));
+/** `minimumDate` is the earliest date that Plan shows. */
+export function createPlannedSessionFormSchema(minimumDate) {
+  return z
+    .object({
+      date: fieldSchemas.localDate.refine(
+        (date) => date >= minimumDate,
+        'Choose a date from last week onwards',
+      ),
+      type: z.enum(SESSION_TYPES),
+      title: fieldSchemas.title.trim(),
+      intervalOutline: fieldSchemas.shortText.trim(),
+      plannedMin: createIntegerTextSchema(fieldSchemas.plannedMin, {
+        requiredMessage: 'Enter the planned minutes',
+      }),
+      plannedRpe: fieldSchemas.rpe,
+      notes: fieldSchemas.notes,
+    })
+    .transform((values) => ({ ...values, title: values.title || getDefaultTitle(values) }));
+}
 
 /** The title of a planned session that the rower did not name. */
 function getDefaultTitle({ type, intervalOutline }) {

@@ -19,6 +19,7 @@ export function GoalCard({ goal, progress, hasMainTag }) {
   const distanceUnit = useSelector(selectDistanceUnit);
   const { startValue, currentValue, fraction, achievedOn } = progress;
   const description = describeGoal(goal, distanceUnit);
+  const unchangedLabel = achievedOn ? 'your best' : 'starting point';
   const accentColor = achievedOn ? colors.personalBest : undefined;
 
   return (
@@ -38,7 +39,7 @@ export function GoalCard({ goal, progress, hasMainTag }) {
           {goal.kind !== 'weeklyVolume' && (
             <AppText variant="footnote">
               {startValue === currentValue
-                ? 'starting point'
+                ? unchangedLabel
                 : `from ${formatGoalValue(goal, startValue, distanceUnit)}`}
             </AppText>
           )}

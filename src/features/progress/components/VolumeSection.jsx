@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { AppText, BarChart, ChartCard, Section, SegmentedControl } from '#shared/components';
+import { AppText, BarChart, Card, ChartCard, Section, SegmentedControl } from '#shared/components';
 import { SESSION_TYPE_LABELS } from '#shared/copy';
 import { useToday } from '#shared/hooks';
 import { selectDistanceUnit } from '#shared/state';
@@ -28,8 +28,16 @@ export function VolumeSection() {
         value={sessionType}
         onChange={setSessionType}
       />
-      <VolumeCard title="Distance per week" volumeUnit="metres" weeks={weeks} goals={goals} />
-      <VolumeCard title="Minutes per week" volumeUnit="minutes" weeks={weeks} goals={goals} />
+      {weeks.some((week) => week.sessionCount > 0) ? (
+        <>
+          <VolumeCard title="Distance per week" volumeUnit="metres" weeks={weeks} goals={goals} />
+          <VolumeCard title="Minutes per week" volumeUnit="minutes" weeks={weeks} goals={goals} />
+        </>
+      ) : (
+        <Card>
+          <AppText variant="supporting">{`Nothing logged in the last ${VOLUME_WEEK_COUNT} weeks.`}</AppText>
+        </Card>
+      )}
     </Section>
   );
 }

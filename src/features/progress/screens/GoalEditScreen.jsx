@@ -50,7 +50,7 @@ export function GoalEditScreen({ route }) {
   });
 
   return (
-    <FormScreen title={savedGoal ? 'Edit goal' : 'New goal'} editForm={editForm}>
+    <FormScreen title={savedGoal ? 'Edit Goal' : 'New Goal'} editForm={editForm}>
       <GoalFields distanceUnit={distanceUnit} />
       <DeadlineField name="deadline" />
       <Controller name="isMain" render={renderMainGoalToggle} />

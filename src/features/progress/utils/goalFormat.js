@@ -5,6 +5,7 @@ import {
   formatNumber,
   formatPieceKey,
   formatShortDuration,
+  roundTotalMetres,
   SECONDS_PER_MINUTE,
 } from '@bowball/domain';
 import { formatCount, formatDate, joinDetails } from '#shared/utils';
@@ -12,9 +13,10 @@ import { formatCount, formatDate, joinDetails } from '#shared/utils';
 /** The `{ value, unit }` of an `amount` that has the unit of the goal's target. A time has no unit. */
 export function formatGoalValueParts({ kind, volumeUnit }, amount, distanceUnit) {
   if (kind === 'distancePb') return { value: formatDuration(amount) };
+  if (kind === 'timePb') return formatDistanceParts(amount, distanceUnit);
   return volumeUnit === 'minutes'
     ? { value: formatNumber(amount), unit: 'min' }
-    : formatDistanceParts(amount, distanceUnit);
+    : formatDistanceParts(roundTotalMetres(amount, distanceUnit), distanceUnit);
 }
 
 export function formatGoalValue(goal, amount, distanceUnit) {

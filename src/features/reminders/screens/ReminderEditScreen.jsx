@@ -54,6 +54,6 @@ export function ReminderEditScreen({ route }) {
 }
 
 function getScreenTitle(reminder) {
-  if (reminder.kind === 'logTonight') return getReminderTitle(reminder);
-  return reminder.id ? 'Edit reminder' : 'New reminder';
+  if (reminder.kind === 'logTonight') return 'Log Tonight';
+  return reminder.id ? 'Edit Reminder' : 'New Reminder';
 }

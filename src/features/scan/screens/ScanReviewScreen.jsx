@@ -3,15 +3,19 @@ import { useDispatch } from 'react-redux';
 import { Banner } from '#shared/components';
 import { useToday } from '#shared/hooks';
 import { useServices } from '#shared/services';
+import { DuplicateBanner } from '../components/review/DuplicateBanner.jsx';
 import { MissingRowsBanner } from '../components/review/MissingRowsBanner.jsx';
 import { ReviewForm } from '../components/review/ReviewForm.jsx';
 import { ReviewStatus } from '../components/review/ReviewStatus.jsx';
 import { clearPendingScan } from '../scanThunks.js';
 import { createScanDraft, describeDateProblem } from '../utils/scanDraft.js';
 
-/** Route params: `scan` (`{ scanId, imageRefs, result }`), and the `draft` that the scan was started with. */
+/**
+ * Route params: `scan` (`{ scanId, imageRefs, result }`), the `draft` that the scan was started with,
+ * and the `previousScan` if a page has just been added to it.
+ */
 export function ScanReviewScreen({ navigation, route }) {
-  const { scan, draft } = route.params;
+  const { scan, draft, previousScan } = route.params;
   const { scanId, imageRefs, result } = scan;
   const dispatch = useDispatch();
   const { mediaStore } = useServices();
@@ -38,14 +42,15 @@ export function ScanReviewScreen({ navigation, route }) {
   }
 
   const { draft: scanDraft, uncertainFields } = createScanDraft(scan, { baseDraft: draft, today });
-  const addPage = () => navigation.navigate('Scan', { draft, previousScan: { scanId, imageRefs } });
+  const addPage = () => navigation.navigate('Scan', { draft, previousScan: scan });
   return (
     <ReviewForm imageRefs={imageRefs} draft={scanDraft} uncertainFields={uncertainFields}>
       <ReviewStatus
         uncertainFields={uncertainFields}
         dateProblem={describeDateProblem(result.parsed.date, today)}
       />
-      <MissingRowsBanner scan={scan} onAddPage={addPage} />
+      <DuplicateBanner draft={scanDraft} uncertainFields={uncertainFields} />
+      <MissingRowsBanner scan={scan} previousScan={previousScan} onAddPage={addPage} />
     </ReviewForm>
   );
 }

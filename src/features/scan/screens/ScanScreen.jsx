@@ -16,13 +16,13 @@ import { SCAN_PROBLEMS } from '../utils/scanProblems.js';
  */
 export function ScanScreen({ navigation, route }) {
   const { draft, previousScan, photo } = route.params ?? {};
-  const title = previousScan ? 'Add page' : 'Scan';
+  const title = previousScan ? 'Add Page' : 'Scan';
   const isOnline = useIsOnline();
 
   const scanRequest = useScanRequest({
     previousScan,
     // popTo returns to the review that asked for a page, and otherwise replaces this screen.
-    onScanned: (scan) => navigation.popTo('ScanReview', { scan, draft }),
+    onScanned: (scan) => navigation.popTo('ScanReview', { scan, draft, previousScan }),
   });
   const sources = usePhotoSources({ onPhoto: scanRequest.scanPhoto, onProblem: scanRequest.showProblem });
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, fieldSchemas, LOW_CONFIDENCE_THRESHOLD } from '@bowball/domain';
+import { countDaysBetween, fieldSchemas, hasEqualWork, LOW_CONFIDENCE_THRESHOLD } from '@bowball/domain';
 import { formatDate } from '#shared/utils';
 
 // A monitor's clock can be years wrong.
@@ -60,6 +60,18 @@ export function describeDateProblem(monitorDate, today) {
   if (ageDays >= 0 && ageDays <= MAX_PLAUSIBLE_AGE_DAYS) return null;
   const problem = ageDays < 0 ? 'is in the future' : `is over ${MAX_PLAUSIBLE_AGE_DAYS} days ago`;
   return `The monitor's date, ${formatDate(monitorDate)}, ${problem}.`;
+}
+
+/** The session from another scan or entry that `draft` repeats. An uncertain date matches every date. */
+export function findRepeatedSession({ draft, uncertainFields }, sessions) {
+  const isDateUncertain = uncertainFields.includes('localDate');
+  return sessions.find(
+    (session) =>
+      session.scanId !== draft.scanId &&
+      session.type === draft.type &&
+      hasEqualWork(session, draft) &&
+      (isDateUncertain || session.localDate === draft.localDate),
+  );
 }
 
 /** "8 of 15 intervals" when the monitor has more rows than the photos show; null when none is missing. */

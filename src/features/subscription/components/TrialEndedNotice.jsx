@@ -1,23 +1,25 @@
-import { FREE_SCANS_PER_WEEK } from '@bowball/domain';
+import { FREE_SCANS_PER_WEEK, TRIAL_NOTICE_ID } from '@bowball/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText, Banner, Button, Card } from '#shared/components';
 import { SAVE_FAILED_MESSAGE } from '#shared/copy';
 import { useAsyncAction } from '#shared/hooks';
-import { saveRecord, selectAccount, selectProfile } from '#shared/state';
+import { saveRecord, selectAccount, selectRecordById } from '#shared/state';
 import { colors, layout } from '#shared/theme';
 import { useTier } from '../hooks/useTier.js';
 
-/** Shown until dismissed. The profile records that, so the rower's other phones do not repeat it. */
+const DISMISSAL_RECORD = { id: TRIAL_NOTICE_ID, recordType: 'dismissedNotice' };
+
+/** Shown until dismissed. The dismissal syncs, so the rower's other phones do not repeat it. */
 export function TrialEndedNotice() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const tier = useTier();
   const hasNeverSubscribed = useSelector((state) => selectAccount(state)?.entitlement === null);
-  const profile = useSelector(selectProfile);
-  const dismissal = useAsyncAction(() => dispatch(saveRecord({ ...profile, hasSeenTrialNotice: true })));
-  if (tier !== 'free' || !hasNeverSubscribed || profile.hasSeenTrialNotice) return null;
+  const isDismissed = useSelector((state) => Boolean(selectRecordById(state, TRIAL_NOTICE_ID)));
+  const dismissal = useAsyncAction(() => dispatch(saveRecord(DISMISSAL_RECORD)));
+  if (tier !== 'free' || !hasNeverSubscribed || isDismissed) return null;
 
   function openPaywall() {
     dismissal.run();

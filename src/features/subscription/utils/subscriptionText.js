@@ -22,7 +22,10 @@ export function describeSubscription(account, now) {
       message: `${formatCount(daysLeft, 'day')} left. There is nothing to cancel.`,
     };
   }
-  return { title: 'Free', message: `Your trial has ended. You have ${FREE_SCANS_PER_WEEK} scans a week.` };
+  const ending = account?.entitlement
+    ? `Pro ended on ${formatDate(toLocalDate(account.entitlement.expiresAt))}`
+    : 'Your trial has ended';
+  return { title: 'Free', message: `${ending}. You have ${FREE_SCANS_PER_WEEK} scans a week.` };
 }
 
 /** "Save 37%" for a yearly `offer` that costs less than twelve months of the monthly one, otherwise null. */

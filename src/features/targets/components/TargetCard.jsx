@@ -1,4 +1,5 @@
 import {
+  computeRepeatSplitSec,
   computeTarget,
   computeTrainingRange,
   formatDuration,
@@ -9,14 +10,16 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText, Card, ListCard, ListRow } from '#shared/components';
 import { colors } from '#shared/theme';
 import { useTargets } from '../hooks/useTargets.js';
-import { describeReference, formatTrainingRange } from '../utils/targetFormat.js';
+import { formatTrainingRange } from '../utils/targetFormat.js';
+import { ReferenceNote } from './ReferenceNote.jsx';
 import { TargetFigure } from './TargetFigure.jsx';
 
 /**
  * The all-out target for `pieceKey` and the training range for `effortBand`; either may be omitted.
+ * `hasHardRepeats` adds the 2k pace for a piece shorter than 2000 m.
  * A free account gets a link to the Paywall instead, which calls `onNavigate()` first.
  */
-export function TargetCard({ pieceKey, effortBand, onNavigate }) {
+export function TargetCard({ pieceKey, effortBand, hasHardRepeats, onNavigate }) {
   const navigation = useNavigation();
   const { isLocked, reference, distanceUnit } = useTargets();
 
@@ -40,6 +43,7 @@ export function TargetCard({ pieceKey, effortBand, onNavigate }) {
 
   const range = reference && computeTrainingRange(reference, effortBand);
   const target = reference && pieceKey && computeTarget(reference, pieceKey);
+  const repeatSplitSec = target && hasHardRepeats && computeRepeatSplitSec(reference, pieceKey);
   return (
     <Card testID="target-card">
       {range && (
@@ -47,6 +51,13 @@ export function TargetCard({ pieceKey, effortBand, onNavigate }) {
           label="Training range"
           splitText={formatTrainingRange(range)}
           detail={`${range.powerPercent.min}–${range.powerPercent.max}% of your 2k watts`}
+        />
+      )}
+      {repeatSplitSec && (
+        <TargetFigure
+          label="Your 2k pace"
+          splitText={formatDuration(repeatSplitSec)}
+          detail="A guide for hard repeats"
         />
       )}
       {target && (
@@ -61,7 +72,7 @@ export function TargetCard({ pieceKey, effortBand, onNavigate }) {
           This piece is too long for the fast end of the range. Stay slower than its all-out pace.
         </AppText>
       )}
-      <AppText variant="footnote">{describeReference(reference, distanceUnit)}</AppText>
+      <ReferenceNote reference={reference} distanceUnit={distanceUnit} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Figure } from '#shared/components';
 import { layout, spacing } from '#shared/theme';
 import { useTargets } from '../hooks/useTargets.js';
-import { describeReference } from '../utils/targetFormat.js';
+import { ReferenceNote } from './ReferenceNote.jsx';
 
 /** The all-out split of every standard piece. Renders nothing for a free account. */
 export function TargetSplitsCard() {
@@ -28,7 +28,7 @@ export function TargetSplitsCard() {
           ))}
         </View>
       )}
-      <AppText variant="footnote">{describeReference(reference, distanceUnit)}</AppText>
+      <ReferenceNote reference={reference} distanceUnit={distanceUnit} />
     </Card>
   );
 }

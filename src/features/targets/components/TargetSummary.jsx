@@ -1,24 +1,30 @@
-import { computeTarget, computeTrainingRange, formatDuration, formatPieceKey } from '@bowball/domain';
+import {
+  computeRepeatSplitSec,
+  computeTarget,
+  computeTrainingRange,
+  formatDuration,
+  formatPieceKey,
+} from '@bowball/domain';
 import { AppText } from '#shared/components';
 import { useTargets } from '../hooks/useTargets.js';
 import { formatTrainingRange } from '../utils/targetFormat.js';
 
-/** The figures of a `TargetCard` as one line each. Renders nothing when the account has no targets. */
-export function TargetSummary({ pieceKey, effortBand }) {
+/** The first figure of a `TargetCard` as one line. Renders nothing when the account has no targets. */
+export function TargetSummary({ pieceKey, effortBand, hasHardRepeats }) {
   const { reference, distanceUnit } = useTargets();
   if (!reference) return null;
 
   const range = computeTrainingRange(reference, effortBand);
+  if (range) return <SummaryLine label="Train at" splitText={formatTrainingRange(range)} />;
+
+  const repeatSplitSec = hasHardRepeats && computeRepeatSplitSec(reference, pieceKey);
+  if (repeatSplitSec) return <SummaryLine label="Your 2k pace" splitText={formatDuration(repeatSplitSec)} />;
+
   return (
-    <>
-      {range && <SummaryLine label="Train at" splitText={formatTrainingRange(range)} />}
-      {pieceKey && (
-        <SummaryLine
-          label={`All-out ${formatPieceKey(pieceKey, distanceUnit)} pace`}
-          splitText={formatDuration(computeTarget(reference, pieceKey).splitSec)}
-        />
-      )}
-    </>
+    <SummaryLine
+      label={`All-out ${formatPieceKey(pieceKey, distanceUnit)} pace`}
+      splitText={formatDuration(computeTarget(reference, pieceKey).splitSec)}
+    />
   );
 }
 

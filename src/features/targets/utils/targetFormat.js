@@ -2,7 +2,6 @@ import { formatDistance, formatDuration } from '@bowball/domain';
 import { formatDate } from '#shared/utils';
 
 export function describeReference(reference, distanceUnit) {
-  if (!reference) return 'Log an erg piece to get targets.';
   const time = formatDuration(reference.durationSec);
   if (!reference.session) return `From your baseline 2k of ${time}`;
   const distance = formatDistance(reference.distanceM, distanceUnit);

@@ -7,7 +7,7 @@ import { mapInChunks } from '../mapInChunks.js';
 const BACKUP_FORMAT = 'bowball-backup';
 const BACKUP_VERSION = 1;
 // These fields describe one account's copy of a record, not the record's content.
-const BOOKKEEPING_FIELDS = ['updatedAt', 'importedAt', 'hasSeenTrialNotice'];
+const BOOKKEEPING_FIELDS = ['updatedAt', 'importedAt'];
 const DAMAGED_BACKUP_ERROR = "This file isn't a Bowball backup, or it is damaged.";
 
 const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
@@ -17,11 +17,13 @@ const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version
  * is no record, so a backup can neither carry nor restore it.
  */
 export async function formatBackup(records, { exportedOn }) {
+  // A dismissal belongs to one account. Restored into another, it would hide that account's notice.
+  const portableRecords = records.filter(({ recordType }) => recordType !== 'dismissedNotice');
   return JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedOn,
-    records: await mapInChunks(records, getRecordContent),
+    records: await mapInChunks(portableRecords, getRecordContent),
   });
 }
 

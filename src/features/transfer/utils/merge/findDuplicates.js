@@ -1,3 +1,4 @@
+import { hasEqualWork } from '@bowball/domain';
 import { mapInChunks } from '../mapInChunks.js';
 import { getActivityKey, hasConcept2Id } from '../sessionIdentity.js';
 import { fromWallClockMs, getElapsedMs, toWallClockMs } from '../wallClock.js';
@@ -46,10 +47,6 @@ function findMatch(candidate, sessionsByKey, hasMatchingWork) {
     }
   }
   return null;
-}
-
-function hasEqualWork(first, second) {
-  return first.durationSec === second.durationSec && first.distanceM === second.distanceM;
 }
 
 // The index guarantees an equal duration or distance. A rower can have left out the other figure,
