@@ -3,7 +3,8 @@ import { parseDuration } from '@bowball/domain';
 import { format, isValid, parse } from 'date-fns';
 import { CONFIDENCE } from '../../../readings.js';
 
-const MEMORY_SCREEN = /view ?detail|^(time ?)?meter(?!s)/m;
+// "View Detail" and "time meter", allowing for misread letters. Apps write both in the plural.
+const MEMORY_SCREEN = /\b\w\w?ew ?deta(?!ils)|^(ti\w{2,3} ?)?meter(?!s)/m;
 const LIVE_SCREEN = /^(ave|projected)$/m;
 const OTHER_SPORT_PACE = /(\/|per) ?(km|mi(le)?|100 ?(m|yd))\b/;
 const OTHER_SPORT_NAME = /\b(run|running|treadmill|walk|ride|cycling|swim|swimming)\b|rpm/;
