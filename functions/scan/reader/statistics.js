@@ -22,3 +22,14 @@ export function computePosterior(hypotheses, isMatch) {
   const sumWeights = (items) => sum(items.map(({ score }) => Math.exp(score - bestScore)));
   return sumWeights(hypotheses.filter(isMatch)) / sumWeights(hypotheses);
 }
+
+/** The cheapest items whose costs add up to at most `budget`, in their original order. */
+export function keepWithinBudget(items, getCost, budget) {
+  const kept = new Set();
+  let totalCost = 0;
+  for (const item of items.toSorted((a, b) => getCost(a) - getCost(b))) {
+    totalCost += getCost(item);
+    if (totalCost <= budget) kept.add(item);
+  }
+  return items.filter((item) => kept.has(item));
+}

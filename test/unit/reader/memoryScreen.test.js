@@ -63,6 +63,11 @@ test('a hidden row is reported missing and not invented', async () => {
   assert.equal(isHighlighted(result, 'intervals'), true);
 });
 
+test('the rows after an unreadable one keep their own length', async () => {
+  const result = await readScreen(DISTANCE_SCREEN.replace('1:50.6    1000 1:50.6', '    77      77     77'));
+  assert.deepEqual(listColumn(result, 'workM'), [500, 500, 500]);
+});
+
 test('a line of noise below the table is no row', async () => {
   const result = await readScreen(`${DISTANCE_SCREEN}\n     2013   56224    297 41`);
   assert.equal(result.parsed.intervals.length, 4);

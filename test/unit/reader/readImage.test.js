@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { LOW_CONFIDENCE_THRESHOLD } from '@bowball/domain';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { createReader } from '../../../functions/scan/reader/index.js';
@@ -39,6 +40,15 @@ const VARIANTS = {
 for (const [name, distort] of Object.entries(VARIANTS)) {
   test(`the sample photo is read when it is ${name}`, async () => {
     await assertReadsWorkout(await distort(sharp(photo)).toBuffer(), SAMPLE_WORKOUT);
+  });
+}
+
+for (const sigma of [5, 7, 9]) {
+  test(`a photo blurred by ${sigma} pixels gives no wrong total without a highlight`, async () => {
+    const { parsed, confidence } = await reader.readImage(await sharp(photo).blur(sigma).toBuffer());
+    const isSilentlyWrong = (field) =>
+      confidence[field] >= LOW_CONFIDENCE_THRESHOLD && parsed[field] !== SAMPLE_WORKOUT[field];
+    assert.deepEqual(['durationSec', 'distanceM', 'avgSplitSec', 'avgRateSpm'].filter(isSilentlyWrong), []);
   });
 }
 

@@ -6,6 +6,9 @@ const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp']);
 // Keeps the small print of a phone screenshot legible and bounds the memory of a scan.
 const MAX_EDGE_PX = 2048;
 
+// Each photo is decoded once, so sharp's cache would only hold on to memory.
+sharp.cache(false);
+
 async function readMetadata(bytes) {
   try {
     return await sharp(bytes, { limitInputPixels: false }).metadata();

@@ -1,4 +1,4 @@
-import { sum } from '../statistics.js';
+import { keepWithinBudget, sum } from '../statistics.js';
 import { isWordAlong } from '../text/findTextDirection.js';
 import { PITCH_PX } from './straightenBlock.js';
 
@@ -9,6 +9,8 @@ const END_MARGIN_PX = 0.5 * PITCH_PX;
 const MIN_TEXT_ASPECT = 1.25;
 // The shortest line is a title such as ":20".
 const MIN_LINE_ELONGATION = 1.6;
+// Twice the text of a full screen. Bounds the time spent on a page of prose.
+const MAX_TOTAL_WIDTH_PX = 320 * PITCH_PX;
 
 function describeLine(stripes) {
   return {
@@ -27,5 +29,6 @@ export function findLines(stripes) {
     if (group) group.push(stripe);
     else if (isWordAlong(stripe, 0, MIN_LINE_ELONGATION)) groups.push([stripe]);
   }
-  return groups.map(describeLine).sort((a, b) => a.y - b.y);
+  const lines = groups.map(describeLine).sort((a, b) => a.y - b.y);
+  return keepWithinBudget(lines, ({ left, right }) => right - left, MAX_TOTAL_WIDTH_PX);
 }

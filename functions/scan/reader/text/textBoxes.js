@@ -1,4 +1,4 @@
-import { mean } from '../statistics.js';
+import { keepWithinBudget, mean } from '../statistics.js';
 import { decodeGreedy, joinText } from './decodeGreedy.js';
 import { detectStripes } from './detectStripes.js';
 import { recognizeRegions } from './recognizeRegions.js';
@@ -23,17 +23,7 @@ function expandStripe(stripe) {
   };
 }
 
-/** Figures and labels are short, so it is the longest regions that are left out. */
-function keepShortest(regions) {
-  const measureAspect = ({ left, top, right, bottom }) => (right - left) / (bottom - top);
-  let totalWidth = 0;
-  return regions
-    .toSorted((a, b) => measureAspect(a) - measureAspect(b))
-    .filter((region) => {
-      totalWidth += measureAspect(region);
-      return totalWidth <= MAX_TOTAL_WIDTH_HEIGHTS;
-    });
-}
+const measureAspect = ({ left, top, right, bottom }) => (right - left) / (bottom - top);
 
 /** Reads each rectangle into a text box: the rectangle with `text`, `confidence` and `characters`. */
 export async function readRegions(models, image, regions) {
@@ -50,6 +40,8 @@ export async function readRegions(models, image, regions) {
 export async function readTextBoxes(models, image) {
   const scale = Math.min(MAX_DETECTION_SCALE, Math.sqrt(DETECTION_AREA_PX / (image.width * image.height)));
   const stripes = await detectStripes(models, image, scale);
-  const boxes = await readRegions(models, image, keepShortest(stripes.map(expandStripe)));
+  // Figures and labels are short, so it is the longest regions that are left out.
+  const regions = keepWithinBudget(stripes.map(expandStripe), measureAspect, MAX_TOTAL_WIDTH_HEIGHTS);
+  const boxes = await readRegions(models, image, regions);
   return boxes.filter(({ text }) => text !== '').sort((a, b) => a.top - b.top);
 }

@@ -39,15 +39,15 @@ function findSummary(rows, heading, columns) {
   return below.find(isWork) ?? below.at(-1) ?? createRow({ y: heading.y + HEADING_OFFSET_PX }, columns);
 }
 
-/** The work rows, each with its `rest` row if one follows, and whether rows may be hidden above it. */
+/** The work rows, each with its `rest` row if one follows, and the y of a row directly above it. */
 function linkWorkRows(body) {
   const areAdjacent = (upper, lower) =>
     Boolean(upper && lower) && lower.y - upper.y < MAX_ADJACENT_DISTANCE_PX;
   return body.flatMap((row, index) => {
     if (row.kind !== 'work') return [];
-    const next = body[index + 1];
+    const [previous, next] = [body[index - 1], body[index + 1]];
     const rest = areAdjacent(row, next) && next.kind === 'rest' ? next : null;
-    return [{ ...row, rest, isAfterGap: !areAdjacent(body[index - 1], row) }];
+    return [{ ...row, rest, previousY: areAdjacent(previous, row) ? previous.y : null }];
   });
 }
 

@@ -4,8 +4,8 @@ import { PASSES } from '../../table/readPanel.js';
 import { buildWorkout } from './buildWorkout.js';
 import { findTable } from './findTable.js';
 import { listDoubtfulCells } from './listDoubtfulCells.js';
-import { checkLegibility } from './listRowReadings.js';
 import { solveTable } from './solveTable.js';
+import { isVerified } from './verifyReading.js';
 
 // Three numbers can agree by chance, so one verified row also needs the heading or a second row.
 const MIN_EVIDENCE_COUNT = 2;
@@ -21,11 +21,8 @@ async function solveWithRereads(panel, table) {
   return hypotheses;
 }
 
-/** Counts the rows, summary included, whose time, metres and pace are all legible and agree. */
-function countVerifiedRows({ display, summary, readings }) {
-  const isVerified = (reading) => Object.values(checkLegibility(reading, display)).every(Boolean);
-  return [summary, ...readings].filter(isVerified).length;
-}
+const countVerifiedRows = ({ display, summary, readings }) =>
+  [summary, ...readings].filter((reading) => isVerified(reading, display)).length;
 
 /** Whether the top row is the summary. If the photo cuts that off, a split must not pass for the total. */
 function hasSummary(table, { totals, readings }) {

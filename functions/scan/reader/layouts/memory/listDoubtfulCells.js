@@ -5,22 +5,19 @@ import {
   RATE_FORMAT,
   REST_METRES_FORMAT,
   REST_TIME_FORMAT,
-  TIME_FORMAT,
 } from './formats.js';
 import { TITLE_FORMAT } from './titleFormat.js';
+import { mapCells } from './verifyReading.js';
 
 // A value that the arithmetic confirms needs far less from the recogniser than one that stands alone.
 const MIN_CHECKED_AGREEMENT = 0.2;
 const MIN_UNCHECKED_AGREEMENT = 0.97;
 
-function listDoubtfulWorkCells({ row, printed }, display) {
-  return [
-    [row.time, TIME_FORMAT, printed.workSec],
-    [row.metres, NUMBER_FORMAT, printed.workM],
-    [row.pace, display.format, printed.pace],
-  ]
-    .filter(([cell, format, value]) => cell.measureAgreement(format, value) < MIN_CHECKED_AGREEMENT)
-    .map(([cell]) => cell);
+function listDoubtfulWorkCells(reading, display) {
+  const cellsByField = mapCells(reading, display, (cell, format, value) =>
+    cell.measureAgreement(format, value) < MIN_CHECKED_AGREEMENT ? [cell] : [],
+  );
+  return Object.values(cellsByField).flat();
 }
 
 function isDoubtful(cell, format, minAgreement = MIN_UNCHECKED_AGREEMENT) {

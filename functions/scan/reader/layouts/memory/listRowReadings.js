@@ -78,12 +78,3 @@ export function listRowReadings(row, display, offset, expected) {
     };
   });
 }
-
-/** Which cells of its row show what a reading says they do, by field. */
-export function checkLegibility({ row, printed }, display) {
-  return {
-    workSec: row.time.isShowing(TIME_FORMAT, printed.workSec),
-    workM: row.metres.isShowing(NUMBER_FORMAT, printed.workM),
-    splitSec: printed.pace !== null && row.pace.isShowing(display.format, printed.pace),
-  };
-}

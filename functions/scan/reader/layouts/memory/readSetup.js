@@ -16,16 +16,19 @@ const countPlannedRows = ({ plan, summary }) =>
 function fitsTable(title, hypothesis) {
   const { plan, summary } = hypothesis;
   if (plan.isVariable) return title.isVariable;
-  if (plan.structure === 'splits')
+  if (plan.structure === 'splits') {
     return title.workM === summary.workM || title.workSec === Math.floor(summary.workSec);
+  }
   return title[plan.field] === plan.step && title.intervalCount === countPlannedRows(hypothesis);
 }
 
 /** "Total Time" is the work plus one rest for each interval. Null if it gives no such rest. */
 function deriveRestSec({ totalTime }, hypothesis) {
-  const restSec =
-    (totalTime.readValue(TIME_FORMAT) - hypothesis.summary.workSec) / countPlannedRows(hypothesis);
-  return restSec >= 0 && Math.round(restSec) % REST_STEP_SEC === 0 ? Math.round(restSec) : null;
+  const totalSec = totalTime.readValue(TIME_FORMAT);
+  const rowCount = countPlannedRows(hypothesis);
+  if (!rowCount || totalSec === null || totalSec < hypothesis.summary.workSec) return null;
+  const restSec = Math.round((totalSec - hypothesis.summary.workSec) / rowCount);
+  return restSec % REST_STEP_SEC === 0 ? restSec : null;
 }
 
 function rankTitles(table, hypothesis, derivedRestSec) {

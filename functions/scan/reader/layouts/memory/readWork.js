@@ -1,6 +1,6 @@
 import { CONFIDENCE, mapValues } from '../../../readings.js';
 import { computePosterior } from '../../statistics.js';
-import { checkLegibility } from './listRowReadings.js';
+import { checkLegibility, isVerified } from './verifyReading.js';
 
 /**
  * The time, metres and split of one row, each `{ value, confidence }`. `selectReading` picks that row's
@@ -11,7 +11,7 @@ export function readWork(hypotheses, selectReading) {
   const [best] = hypotheses;
   const reading = selectReading(best);
   const legibility = checkLegibility(reading, best.display);
-  const isConfirmed = best.totals.isComplete || Object.values(legibility).every(Boolean);
+  const isConfirmed = best.totals.isComplete || isVerified(reading, best.display);
   return mapValues(legibility, (isLegible, field) => {
     const posterior = computePosterior(hypotheses, (other) => selectReading(other)[field] === reading[field]);
     const ceiling = isLegible && isConfirmed ? CONFIDENCE.verified : CONFIDENCE.doubtful;

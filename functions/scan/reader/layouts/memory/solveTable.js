@@ -5,8 +5,9 @@ import { keepBest, sum } from '../../statistics.js';
 import { checkTotals } from './checkTotals.js';
 import { listDisplays } from './displays.js';
 import { listPlans, readColumn, WORK_FIELDS } from './listPlans.js';
-import { checkLegibility, listRowReadings } from './listRowReadings.js';
+import { listRowReadings } from './listRowReadings.js';
 import { TITLE_FORMAT } from './titleFormat.js';
+import { checkLegibility } from './verifyReading.js';
 
 const BEAM_WIDTH = 48;
 const MAX_SUMMARY_COUNT = 5;
@@ -43,8 +44,9 @@ function listSummaries(table, title) {
 function findOffset({ plan: { field, step, isCumulative }, readings }, row) {
   if (!isCumulative) return NO_OFFSET;
   const [printed] = readColumn([row], field);
-  const reached =
-    row.isAfterGap && printed ? (Math.ceil(printed / step) - 1) * step : readings.at(-1)?.printed[field];
+  const previous = readings.at(-1);
+  const isAfterGap = previous?.row.y !== row.previousY;
+  const reached = isAfterGap && printed ? (Math.ceil(printed / step) - 1) * step : previous?.printed[field];
   return { ...NO_OFFSET, [field]: reached ?? 0 };
 }
 
