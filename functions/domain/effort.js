@@ -1,7 +1,5 @@
 import { SECONDS_PER_MINUTE, toTenths } from './duration.js';
 
-export const EFFORT_BANDS = ['easy', 'moderate', 'hard'];
-
 const MAX_EASY_RPE = 4;
 const MAX_MODERATE_RPE = 7;
 

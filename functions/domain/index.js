@@ -32,7 +32,7 @@ export {
   SECONDS_PER_MINUTE,
   toTenths,
 } from './duration.js';
-export { computeLoad, computePlannedLoad, EFFORT_BANDS, getEffortBand } from './effort.js';
+export { computeLoad, computePlannedLoad, getEffortBand } from './effort.js';
 export {
   countCachedScansLeft,
   countScansLeft,

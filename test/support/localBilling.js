@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createTestReceipt } from './testReceipts.js';
 
-export const LOCAL_BILLING_KEY = 'localBilling/entitlement';
+const LOCAL_BILLING_KEY = 'localBilling/entitlement';
 
 const MONTHS_BY_PERIOD = { monthly: 1, yearly: 12 };
 const OFFERS = [
