@@ -1,25 +1,32 @@
-import { formatDuration, getEffortBand, getWeekStart, METRES_PER_KILOMETRE } from '@bowball/domain';
+import { formatDuration, getEffortBand, getWeekStart, parseDistance } from '@bowball/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { formatDate } from '#shared/utils';
 import { formatSessionType, formatWorkout } from './workout.js';
 
-// "8 × 500 m" and "8x500m" normalise alike, as do "10,000" and "10000".
+// "8 × 500 m" and "8x500m" normalise alike, as do "10,000 m", "10000m" and "10k".
 function normalizeSearchText(text) {
   return text
     .toLowerCase()
     .replace(/(\d)\s*[x×]\s*(?=\d)/g, '$1x')
     .replace(/(\d),(?=\d{3})/g, '$1')
-    .replace(/(\d) (?=(?:k|km|m|min)\b)/g, '$1');
+    .replace(/(\d) (?=(?:k|km|m|min)\b)/g, '$1')
+    .replace(/\d+(?:\.\d+)?km?\b/g, (distance) => `${parseDistance(distance).value}m`);
 }
 
 const formatMonth = weakMapMemoize((yearMonth) => formatDate(`${yearMonth}-01`, 'MMMM'));
 
 const getSearchText = weakMapMemoize((session) => {
   const { distanceM, durationSec, localDate, notes, rpe } = session;
-  const distances = distanceM ? `${distanceM}m ${distanceM / METRES_PER_KILOMETRE}km` : '';
-  const names = `${formatWorkout(session, 'm')} ${formatWorkout(session, 'km')} ${formatSessionType(session)}`;
+  const names = `${formatWorkout(session, 'm')} ${formatSessionType(session)}`;
   const dates = `${localDate} ${formatMonth(localDate.slice(0, 7))}`;
-  const terms = [names, distances, formatDuration(durationSec), dates, getEffortBand(rpe), notes];
+  const terms = [
+    names,
+    distanceM && `${distanceM}m`,
+    formatDuration(durationSec),
+    dates,
+    getEffortBand(rpe),
+    notes,
+  ];
   return normalizeSearchText(terms.join(' '));
 });
 
