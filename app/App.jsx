@@ -1,6 +1,6 @@
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,10 +15,15 @@ import { ErrorBoundary } from './ErrorBoundary.jsx';
 import { RootNavigator } from './navigation/RootNavigator.jsx';
 import { createAppStore } from './store.js';
 
+const FONTS = { IBMPlexMono_500Medium, IBMPlexMono_600SemiBold };
+
+// Started here so that loading overlaps the first render. `useFonts` reports the outcome.
+loadAsync(FONTS).catch(() => {});
+
 /** `services` comes from the entry point; src/shared/services has the interfaces. */
 export function App({ services }) {
   const [store] = useState(() => createAppStore(services));
-  const [areFontsLoaded, fontError] = useFonts({ IBMPlexMono_500Medium, IBMPlexMono_600SemiBold });
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   return (
     <View style={surfaces.page}>
