@@ -41,8 +41,8 @@ function measureSharpness({ along, across, weights, radius }, { slope, fan }, bi
   let sharpness = 0;
   // Bins are compared in pairs: single bins would favour slope 0, where no pixel is shared between two bins.
   for (let bin = 3; bin < profile.length; bin += 1) {
-    const edge = profile[bin] + profile[bin - 1] - profile[bin - 2] - profile[bin - 3];
-    sharpness += edge * edge;
+    // Not squared: one heavy line, such as the screen's edge, would outweigh all the text.
+    sharpness += Math.abs(profile[bin] + profile[bin - 1] - profile[bin - 2] - profile[bin - 3]);
   }
   return sharpness;
 }
