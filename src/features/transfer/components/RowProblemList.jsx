@@ -11,6 +11,7 @@ export function RowProblemList({ files, children }) {
   const sections = useMemo(() => buildSections(files), [files]);
   return (
     <SectionList
+      tabIndex={0}
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[layout.pageContent, styles.content]}
