@@ -9,8 +9,8 @@ export function toWallClockMs({ localDate, localTime }) {
 }
 
 export function fromWallClockMs(wallClockMs) {
-  const [localDate, time] = new Date(wallClockMs).toISOString().split('T');
-  return { localDate, localTime: time.slice(0, 'HH:mm'.length) };
+  const isoText = new Date(wallClockMs).toISOString();
+  return { localDate: isoText.slice(0, 10), localTime: isoText.slice(11, 16) };
 }
 
 /** The time from a session's start to its end: work plus rest. */

@@ -1,6 +1,6 @@
 const MAX_QUOTED_LENGTH = 30;
 // Most cells match this, and testing it is much faster than normalizing.
-const CANONICAL_FIGURE_PATTERN = /^[\d.:]*$/;
+const CANONICAL_FIGURE_PATTERN = /^(?:\d(?:[\d.: /-]*\d)?)?$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|none|null)$/;
 
 /**
