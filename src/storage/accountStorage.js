@@ -32,7 +32,7 @@ export async function openAccountStorage({ keyValueStore, createId }, uid) {
     const isRemovable = (key) => !keptKeys.has(key);
     const recordKeys = await listKeys(keyValueStore, keys.recordPrefix);
     // The cursor goes first: it must never cover a record that is no longer stored.
-    await removeKeys(keyValueStore, [keys.syncState, keys.serverState].filter(isRemovable));
+    await removeKeys(keyValueStore, [keys.syncState, keys.serverState, keys.archivedIds].filter(isRemovable));
     await removeKeys(keyValueStore, recordKeys.filter(isRemovable));
   }
 

@@ -21,6 +21,8 @@ export function getAccountKeys(uid) {
     localValuePrefix: `${accountPrefix}local:`,
     // Copies of damaged values, as `{ key, text }`.
     quarantinePrefix: `${accountPrefix}quarantine:`,
+    // The ids of the records that are read only after the first frame.
+    archivedIds: `${accountPrefix}archivedIds`,
     // `{ cursor, lastSyncedAt }`
     syncState: `${accountPrefix}syncState`,
     // `{ account, serverOffsetMs }`

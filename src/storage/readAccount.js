@@ -1,14 +1,15 @@
 import { listKeys, readTexts } from './keyOperations.js';
 import { isValidEntry, isValidServerState, isValidSyncState, parseStoredValue } from './storedValues.js';
 
-/** Reads every value of one account. `damagedTexts` maps the key of each invalid value to its text. */
-export async function readAccount(keyValueStore, keys) {
+/** Reads the values of one account. `damagedTexts` maps the key of each invalid value to its text. */
+export async function readAccount(keyValueStore, keys, isSkipped = () => false) {
   const accountKeys = await listKeys(keyValueStore, keys.accountPrefix);
   const activeKeys = accountKeys.filter((key) => !key.startsWith(keys.quarantinePrefix));
+  const contentKeys = activeKeys.filter((key) => key !== keys.archivedIds && !isSkipped(key));
   const contents = { entries: [], localValues: {}, syncState: undefined, serverState: undefined };
   const damagedTexts = new Map();
 
-  for (const [key, text] of await readTexts(keyValueStore, activeKeys)) {
+  for (const [key, text] of await readTexts(keyValueStore, contentKeys)) {
     if (!addValue(contents, keys, key, text)) damagedTexts.set(key, text);
   }
   return { contents, damagedTexts, quarantinedCount: accountKeys.length - activeKeys.length };

@@ -3,9 +3,12 @@ import {
   finishPendingErasure,
   migrateStorage,
   readCurrentUser,
+  readUnarchivedContents,
   removeCurrentUser,
+  writeArchivedIds,
   writeCurrentUser,
 } from '#storage';
+import { listArchivedIds } from './archive.js';
 import { isAccountDeletedError } from './serverConnection.js';
 import { openSyncClient } from './syncClient.js';
 import { createTaskQueue } from './taskQueue.js';
@@ -16,10 +19,21 @@ import { createTaskQueue } from './taskQueue.js';
  * `onRecordsChange(records)`, `onStatusChange(changes)` and `onLocalValueChange({ name, value })`.
  */
 export function createAccountManager(services, listeners) {
-  const { backend, connectivity, keyValueStore } = services;
+  const { backend, clock, connectivity, keyValueStore, waitForIdle } = services;
   const enqueueTransition = createTaskQueue();
   // `{ user, client }` while signed in. `client` is null if the storage could not be read.
   let current = null;
+  let cachedAccountOpening;
+
+  /** Shows a long log without its archived records, and lets that frame render. */
+  async function openPartialLog(user) {
+    const { entries, localValues, serverState } =
+      (await readUnarchivedContents(keyValueStore, user.uid)) ?? {};
+    if (!serverState?.account) return;
+    const status = { account: serverState.account, isLogPartial: true };
+    listeners.onOpen({ user, records: entries.map(({ record }) => record), localValues, status });
+    await waitForIdle();
+  }
 
   async function openAccount(user) {
     const opened = { user, client: null };
@@ -37,6 +51,9 @@ export function createAccountManager(services, listeners) {
       });
       opened.client = client;
       listeners.onOpen({ user, ...snapshot });
+      const archivedIds = listArchivedIds(snapshot.records, clock.now());
+      // Without the list, the next start only takes longer.
+      await writeArchivedIds(keyValueStore, user.uid, archivedIds).catch(() => {});
     } catch {
       listeners.onOpenFailure(user);
     }
@@ -76,12 +93,17 @@ export function createAccountManager(services, listeners) {
     return readCurrentUser(keyValueStore);
   }
 
+  async function openCachedAccount() {
+    const user = await readCachedUser().catch(() => null);
+    if (!user) return listeners.onClose(null);
+    // `openAccount` reads the same values again, and reports a failure.
+    await openPartialLog(user).catch(() => {});
+    return openAccount(user);
+  }
+
   async function start() {
-    await enqueueTransition(async () => {
-      const user = await readCachedUser().catch(() => null);
-      if (user) await openAccount(user);
-      else listeners.onClose(null);
-    });
+    cachedAccountOpening = enqueueTransition(openCachedAccount);
+    await cachedAccountOpening;
     backend.subscribeToUser(handleUserChange);
     connectivity.subscribe(requestSync);
   }
@@ -107,7 +129,7 @@ export function createAccountManager(services, listeners) {
   }
 
   async function deleteAccount() {
-    const client = getClient();
+    const client = await getClient();
     try {
       await client.callServer('deleteAccount');
     } catch (error) {
@@ -117,7 +139,9 @@ export function createAccountManager(services, listeners) {
     await eraseDeletedAccount(client.uid);
   }
 
-  function getClient() {
+  /** Waits for the whole log, because the user can already act on a partial one. */
+  async function getClient() {
+    await cachedAccountOpening;
     if (!current?.client) throw new Error('No account is open.');
     return current.client;
   }

@@ -14,7 +14,7 @@ export function signIn(provider) {
 /** Creates the account on the server, unless another phone already has, and downloads it. */
 export function createAccount({ profile, mainGoal }) {
   return async (dispatch, getState, { accounts, createId }) => {
-    const client = accounts.getClient();
+    const client = await accounts.getClient();
     const data = { profile, mainGoal: mainGoal ? { ...mainGoal, id: createId() } : null };
     // Syncing first puts the profile in the store before the account opens Home.
     await client.callServer('createAccount', data, { onReply: client.requestSync });
@@ -42,5 +42,6 @@ export function syncNow() {
 
 /** Calls a function as the current user. `options` is `{ timeoutMs }`. Rejects with a FunctionsError. */
 export function callServer(name, data, options) {
-  return async (dispatch, getState, { accounts }) => accounts.getClient().callServer(name, data, options);
+  return async (dispatch, getState, { accounts }) =>
+    (await accounts.getClient()).callServer(name, data, options);
 }

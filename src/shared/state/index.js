@@ -23,6 +23,7 @@ export {
   selectBests,
   selectDistanceUnit,
   selectGoals,
+  selectIsLogPartial,
   selectLocalValue,
   selectPlannedSessions,
   selectProfile,

@@ -3,7 +3,7 @@
 
 /** Creates or replaces whole records. `recordType` is required; a missing `id` is generated. */
 export function saveRecords(fieldsList) {
-  return async (dispatch, getState, { accounts }) => accounts.getClient().saveRecords(fieldsList);
+  return async (dispatch, getState, { accounts }) => (await accounts.getClient()).saveRecords(fieldsList);
 }
 
 export function saveRecord(fields) {
@@ -13,14 +13,14 @@ export function saveRecord(fields) {
 /** Adds the records that do not exist yet, and resolves to their ids. `onProgress` gets 0 to 1. */
 export function importRecords(fieldsList, { onProgress } = {}) {
   return async (dispatch, getState, { accounts }) => {
-    const records = await accounts.getClient().importRecords(fieldsList, onProgress);
+    const records = await (await accounts.getClient()).importRecords(fieldsList, onProgress);
     return records.map(({ id }) => id);
   };
 }
 
 export function deleteRecords(ids) {
   return async (dispatch, getState, { accounts }) => {
-    await accounts.getClient().deleteRecords(ids);
+    await (await accounts.getClient()).deleteRecords(ids);
   };
 }
 
@@ -30,5 +30,5 @@ export function deleteRecord(id) {
 
 /** Stores a JSON `value` for this account on this phone only. Read it with `selectLocalValue`. */
 export function saveLocalValue(name, value) {
-  return async (dispatch, getState, { accounts }) => accounts.getClient().saveLocalValue(name, value);
+  return async (dispatch, getState, { accounts }) => (await accounts.getClient()).saveLocalValue(name, value);
 }

@@ -14,6 +14,8 @@ const INITIAL_STATUS = {
   phase: 'idle',
   // True until this phone's first sync of the account is complete.
   isRestoring: false,
+  // True for a moment at start, until the archived records of a long log have been read.
+  isLogPartial: false,
   // From 0 to 1 during a pull of several pages.
   pullProgress: null,
   lastSyncedAt: null,

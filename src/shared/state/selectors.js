@@ -30,6 +30,8 @@ export const selectAccount = (state) => state.status.account;
 
 export const selectSyncStatus = (state) => state.status;
 
+export const selectIsLogPartial = (state) => state.status.isLogPartial;
+
 export const selectLocalValue = (state, name) => state.localValues[name] ?? null;
 
 export const selectProfile = (state) => state.records.profile[PROFILE_ID] ?? EMPTY_PROFILE;

@@ -26,6 +26,7 @@ export function createTestPhone(server) {
     clockSkewMs: 0,
     beforeStorageAccess: null,
     interceptCall: null,
+    waitForIdle: () => {},
     dispatch: (action) => phone.store.dispatch(action),
     select: (selector, ...args) => selector(phone.store.getState(), ...args),
 
@@ -70,6 +71,7 @@ function createServices(phone, listeners, isProcessRunning) {
   return {
     clock: { now: () => phone.server.time + phone.clockSkewMs },
     createId: () => `id-${nextIdNumber++}`,
+    waitForIdle: whileRunning(() => phone.waitForIdle()),
     keyValueStore: createMemoryKeyValueStore(
       phone.values,
       whileRunning((access) => phone.beforeStorageAccess?.(access)),

@@ -66,6 +66,7 @@ test('a deletion empties the phone even if Firebase signs out before the reply',
   phone.isOnline = true;
   const releaseReply = delayNextReply(phone);
   phone.dispatch(deleteAccount());
+  await waitUntilIdle();
   phone.setUser(null);
 
   await releaseReply();

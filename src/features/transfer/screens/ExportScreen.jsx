@@ -2,16 +2,19 @@ import { isTombstone } from '@bowball/domain';
 import { useSelector } from 'react-redux';
 import { StackScreen } from '#shared/components';
 import { useToday } from '#shared/hooks';
-import { selectRecordsById } from '#shared/state';
+import { selectIsLogPartial, selectRecordsById } from '#shared/state';
 import { ExportCard } from '../components/ExportCard.jsx';
 import { describeRecordCounts, filterSessions } from '../utils/describeRecords.js';
 import { formatBackup } from '../utils/formats/backup.js';
 import { formatSessionsCsv } from '../utils/formats/sessionsCsv.js';
+import { PartialLogScreen } from './PartialLogScreen.jsx';
 
 export function ExportScreen() {
   const today = useToday();
   const records = Object.values(useSelector(selectRecordsById)).filter((record) => !isTombstone(record));
   const sessions = filterSessions(records);
+  const isLogPartial = useSelector(selectIsLogPartial);
+  if (isLogPartial) return <PartialLogScreen title="Export" />;
 
   async function createSpreadsheet() {
     return {
