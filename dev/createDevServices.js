@@ -1,3 +1,4 @@
+import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { createBackend } from '../app/backend.js';
 import { createCommonServices } from '../app/commonServices.js';
@@ -6,9 +7,9 @@ import { createLocalBilling } from '../test/support/localBilling.js';
 import { createMemoryNotifier } from '../test/support/memoryNotifier.js';
 import { BrowserDateTimeInput } from './browser/BrowserDateTimeInput.jsx';
 import { browserFileReader, browserSystemSettings, downloadSharer } from './browser/browserServices.js';
-import { connectToEmulators } from './browser/emulatorConnection.js';
 import { createSettableClock } from './browser/settableClock.js';
 import { createTestIdTokenProvider } from './browser/testIdTokenProvider.js';
+import { connectToEmulators } from './emulatorConnection.js';
 import { createFileMediaStore } from './fileMediaStore.js';
 
 // expo-file-system does not run in a browser.
@@ -21,7 +22,7 @@ export function createDevServices() {
   return {
     ...commonServices,
     clock,
-    backend: createBackend(connectToEmulators()),
+    backend: createBackend(connectToEmulators({ persistence: browserLocalPersistence })),
     idTokenProvider: createTestIdTokenProvider(),
     notifier: createMemoryNotifier({ clock }),
     mediaStore: createMediaStore({ createId }),
