@@ -84,6 +84,6 @@ export function formatShortDuration(seconds) {
   return formatDuration(seconds).replace(/\.0$/, '');
 }
 
-function padTwoDigits(value) {
+export function padTwoDigits(value) {
   return String(value).padStart(2, '0');
 }

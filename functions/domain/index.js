@@ -26,6 +26,7 @@ export {
 export {
   formatDuration,
   formatShortDuration,
+  padTwoDigits,
   parseDuration,
   roundToTenth,
   SECONDS_PER_HOUR,

@@ -1,4 +1,4 @@
-import { fieldSchemas, isInRange, MS_PER_DAY } from '@bowball/domain';
+import { fieldSchemas, isInRange, MS_PER_DAY, padTwoDigits } from '@bowball/domain';
 import { fromWallClockMs, MS_PER_SECOND } from '../wallClock.js';
 import { parseDecimal } from './numbers.js';
 
@@ -80,8 +80,4 @@ function findMonthNumber(text) {
 function expandYear(year) {
   if (year.length !== 2) return year;
   return `${Number(year) < FIRST_TWO_DIGIT_YEAR_OF_1900S ? '20' : '19'}${year}`;
-}
-
-function padTwoDigits(value) {
-  return String(value).padStart(2, '0');
 }
